@@ -1,0 +1,9 @@
+import { parseDigits } from 'libphonenumber-js';
+
+/** Converts full-width and Arabic digits to ASCII, and removes invisible direction marks. */
+export function normalizeDigits(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => parseDigits(digit));
+}
