@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    (process.env.PATH ?? '')
+      .split(path.delimiter)
+      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+      .find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      `none of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is unset`,
+    );
+  }
+  return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+}
