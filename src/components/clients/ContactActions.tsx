@@ -1,0 +1,135 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatPhone } from '../../domain/phoneNumber';
+import { listRecipients, type Recipient } from '../../domain/recipients';
+import type { Client } from '../../domain/records';
+import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { useSheet } from '../../hooks/useSheet';
+import { useLocale } from '../../store/environmentStore';
+import { ActionSheet } from '../common/ActionSheet';
+import { Footnote } from '../common/Footnote';
+import { Icon, type IconName } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { Avatar } from './Avatar';
+
+interface ActionTileProps {
+  label: string;
+  icon: IconName;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function ActionTile({ label, icon, disabled, onPress }: ActionTileProps): ReactElement {
+  return (
+    <Touchable
+      label={label}
+      disabled={disabled}
+      className="grow items-center rounded-card bg-surface px-1 py-3"
+      onPress={onPress}
+    >
+      <View className="min-w-14 items-center gap-1">
+        <Icon name={icon} size={22} tone={disabled ? 'border' : 'accent'} />
+        <Text variant="caption" tone={disabled ? 'textMuted' : 'textPrimary'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface RecipientTileProps extends Omit<ActionTileProps, 'onPress'> {
+  recipients: Recipient[];
+  onSelect: (address: string) => void;
+}
+
+/** Acts at once for one recipient, and asks which when there are two. */
+function RecipientTile({
+  recipients,
+  onSelect,
+  disabled,
+  ...tileProps
+}: RecipientTileProps): ReactElement {
+  const sheet = useSheet();
+  const { regionCode } = useLocale();
+  const [firstRecipient, secondRecipient] = recipients;
+
+  function handlePress(): void {
+    if (secondRecipient) sheet.open();
+    else if (firstRecipient) onSelect(firstRecipient.address);
+  }
+
+  return (
+    <>
+      <ActionTile {...tileProps} disabled={disabled || !firstRecipient} onPress={handlePress} />
+      {secondRecipient && (
+        <ActionSheet
+          controller={sheet}
+          title={`Who would you like to ${tileProps.label.toLowerCase()}?`}
+          items={recipients.map(({ name, address }) => ({
+            title: name,
+            subtitle: formatPhone(address, regionCode),
+            leading: <Avatar name={name} />,
+            onPress: () => onSelect(address),
+          }))}
+        />
+      )}
+    </>
+  );
+}
+
+interface ContactActionsProps {
+  client: Client | null;
+  location: string | null;
+  hasEmailAction?: boolean;
+}
+
+export function ContactActions({
+  client,
+  location,
+  hasEmailAction,
+}: ContactActionsProps): ReactElement {
+  const { callPhone, sendMessage, sendEmail, openMaps } = useExternalLinks();
+  const { data: hasTelephony = true } = useServiceQuery(
+    ['telephony'],
+    ({ links }) => links.canOpenUrl('tel:0'),
+    { dependencies: ['device'] },
+  );
+  const phoneRecipients = listRecipients(client, 'phone');
+  const hasPhone = phoneRecipients.length > 0;
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap gap-2">
+        <RecipientTile
+          label="Call"
+          icon="call"
+          recipients={phoneRecipients}
+          disabled={!hasTelephony}
+          onSelect={callPhone}
+        />
+        <RecipientTile
+          label="Message"
+          icon="chatbubble"
+          recipients={phoneRecipients}
+          onSelect={sendMessage}
+        />
+        {hasEmailAction && (
+          <RecipientTile
+            label="E-mail"
+            icon="mail"
+            recipients={listRecipients(client, 'email')}
+            onSelect={sendEmail}
+          />
+        )}
+        {location?.trim() ? (
+          <ActionTile label="Open in Maps" icon="navigate" onPress={() => openMaps(location)} />
+        ) : null}
+      </View>
+      {!hasPhone && <Footnote>No phone number. Add one to call or message.</Footnote>}
+      {hasPhone && !hasTelephony && <Footnote>Calling not available</Footnote>}
+    </View>
+  );
+}

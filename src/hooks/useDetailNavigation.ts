@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
+
+import { PaneContext } from '../context/PaneContext';
+import { buildResetAction, splitRootState } from '../navigation/rootState';
+import type { DetailRoute, RootNavigation } from '../navigation/routes';
+import { paneStore } from '../store/paneStore';
+import { useIsWideLayout } from './useIsWideLayout';
+
+export function useRootNavigation(): RootNavigation {
+  return useNavigation<RootNavigation>();
+}
+
+interface DetailNavigation {
+  /** From a list: replaces the pane's content. */
+  openDetail: (route: DetailRoute) => void;
+  /** From another detail, which stays underneath. */
+  pushDetail: (route: DetailRoute) => void;
+  closeDetail: () => void;
+}
+
+/** Navigates in the right-hand pane when there is one, and in the root stack otherwise. */
+export function useDetailNavigation(): DetailNavigation {
+  const navigation = useRootNavigation();
+  const tabName = useContext(PaneContext);
+  const { setState } = paneStore.useStoreApi();
+
+  if (tabName === null) {
+    return {
+      openDetail: (route) => navigation.navigate('Detail', route),
+      pushDetail: (route) => navigation.push('Detail', route),
+      closeDetail: () => navigation.goBack(),
+    };
+  }
+  return {
+    openDetail: (route) => setState({ [tabName]: [route] }),
+    pushDetail: (route) => setState((panes) => ({ [tabName]: [...panes[tabName], route] })),
+    closeDetail: () => setState((panes) => ({ [tabName]: panes[tabName].slice(0, -1) })),
+  };
+}
+
+/** Whether the list row with this id is the one that the right-hand pane was opened from. */
+export function useIsSelectedInPane(id: string): boolean {
+  const tabName = useContext(PaneContext);
+  return paneStore.useSelector((panes) => tabName !== null && panes[tabName][0]?.id === id);
+}
+
+/**
+ * For a modal screen: returns a function that closes every modal and shows `route`, in place of
+ * the visible detail if that is of the same kind.
+ */
+export function useCloseToDetail(): (route: DetailRoute) => void {
+  const navigation = useRootNavigation();
+  const isWideLayout = useIsWideLayout();
+  const panes = paneStore.useStoreApi();
+
+  return (route) => {
+    const { tabsRoute, activeTab, detailRoutes } = splitRootState(navigation.getState());
+    if (isWideLayout) {
+      const stack = panes.getState()[activeTab];
+      const keptStack = stack.at(-1)?.kind === route.kind ? stack.slice(0, -1) : stack;
+      panes.setState({ [activeTab]: [...keptStack, route] });
+      navigation.popToTop();
+    } else if (detailRoutes.at(-1)?.params.kind === route.kind) {
+      navigation.popTo('Detail', route);
+    } else {
+      const routes = [tabsRoute, ...detailRoutes, { name: 'Detail', params: route }];
+      navigation.dispatch(buildResetAction(routes));
+    }
+  };
+}

@@ -1,0 +1,21 @@
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+import { useServices } from '../context/ServicesProvider';
+import { memoizeByReference } from '../domain/memoize';
+import type { ServiceContext } from '../services/serviceContext';
+
+interface ScopedStore<State> {
+  useSelector: <Slice>(selector: (state: State) => Slice) => Slice;
+  useStoreApi: () => StoreApi<State>;
+}
+
+/** Defines a zustand store that has one instance for each app instance, not one for the module. */
+export function createScopedStore<State>(
+  createState: (services: ServiceContext, setState: StoreApi<State>['setState']) => State,
+): ScopedStore<State> {
+  const getStore = memoizeByReference((services: ServiceContext) =>
+    createStore<State>((setState) => createState(services, setState)),
+  );
+  const useStoreApi = (): StoreApi<State> => getStore(useServices());
+  return { useStoreApi, useSelector: (selector) => useStore(useStoreApi(), selector) };
+}
