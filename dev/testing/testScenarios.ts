@@ -1,4 +1,4 @@
-import type { Scenario } from '../../dev/scenarios/scenario';
+import type { Scenario } from '../scenarios/scenario';
 
 export const MAYA = {
   name: 'Maya Lindqvist',
