@@ -12,11 +12,25 @@ interface SelectedScenario {
   buildScenario: () => Scenario;
 }
 
-const SCENARIO_BUILDERS = {
-  sample: (): Scenario => buildSampleScenario(Date.now()),
-  empty: (): Scenario => ({ contacts: buildSampleScenario(Date.now()).contacts }),
-  large: (): Scenario => generateStudio({ sessionCount: 10_000, seed: 1, now: Date.now() }),
-};
+function selectNamedScenario(options: FakeOptions): SelectedScenario {
+  switch (readOption(options, 'scenario', ['sample', 'empty', 'large'])) {
+    case 'sample':
+      return { databaseName: 'sample.db', buildScenario: () => buildSampleScenario(Date.now()) };
+    case 'empty':
+      return {
+        databaseName: 'empty.db',
+        buildScenario: () => ({ contacts: buildSampleScenario(Date.now()).contacts }),
+      };
+    case 'large': {
+      const sessionCount = Number(options.sessions ?? 10_000);
+      const seed = Number(options.seed ?? 1);
+      return {
+        databaseName: `large-${sessionCount}-${seed}.db`,
+        buildScenario: () => generateStudio({ sessionCount, seed, now: Date.now() }),
+      };
+    }
+  }
+}
 
 function hashText(text: string): number {
   let hash = 0;
@@ -34,10 +48,5 @@ export function selectScenario(options: FakeOptions): SelectedScenario {
       buildScenario: () => customScenario,
     };
   }
-  const name = readOption(options, 'scenario', ['sample', 'empty', 'large']);
-  let scenario: Scenario | undefined;
-  return {
-    databaseName: `${name}.db`,
-    buildScenario: () => (scenario ??= SCENARIO_BUILDERS[name]()),
-  };
+  return selectNamedScenario(options);
 }

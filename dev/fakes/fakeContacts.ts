@@ -14,6 +14,7 @@ export function createFakeContactsAdapter(
 ): FakeContactsAdapter {
   const state = readOption(options, 'contacts', [...PERMISSION_STATES, 'limited']);
   const permission = createFakePermission(state === 'limited' ? 'granted' : state);
+  let contacts: ScenarioContact[] | undefined;
   let visibleCount = state === 'limited' ? LIMITED_ACCESS_STEP : Infinity;
 
   return Object.assign(permission, {
@@ -24,9 +25,8 @@ export function createFakeContactsAdapter(
     async listContacts() {
       permission.assertGranted();
       const defaults = { name: '', company: '', phones: [], emails: [], addresses: [] };
-      return getContacts()
-        .slice(0, visibleCount)
-        .map((contact) => ({ ...defaults, ...contact }));
+      contacts ??= getContacts();
+      return contacts.slice(0, visibleCount).map((contact) => ({ ...defaults, ...contact }));
     },
   });
 }

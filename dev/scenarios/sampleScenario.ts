@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
+import { isSameDay } from 'date-fns/isSameDay';
 import { nextSaturday } from 'date-fns/nextSaturday';
 import { setHours } from 'date-fns/setHours';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -178,22 +179,42 @@ function listCurrentMonthBookings(now: Timestamp): SampleBooking[] {
   ];
 }
 
+/** Each entry lists days, counted from the month's first Saturday, that no other entry uses. */
+const PORTRAIT_SLOTS: [TypeName, number[]][] = [
+  ['Family', [1, 2]],
+  ['Engagement', [3, 4, 5, 6]],
+  ['Family', [8, 10]],
+  ['Other', [11, 12]],
+  ['Family', [13, 15]],
+  ['Family', [17, 18]],
+  ['Family', [19, 20]],
+];
+
 function listOtherMonthBookings(now: Timestamp, random: Random): SampleBooking[] {
-  const monthOffsets = [1, 2, 3, 5, -1, -2, -4, -6];
+  const monthOffsets = [1, 2, 3, 4, 5, -1, -2, -3];
   return COUPLES.slice(4).flatMap((couple, index) => {
     const saturday = getFirstSaturday(now, monthOffsets[index] ?? 0);
-    const portraitSessions = [1, 4, 7, 8, 11, 17, 21].map((dayOffset): SampleBooking => {
-      const day = addDays(saturday, dayOffset);
-      if (dayOffset === 4)
-        return { clientName: random.pickItem(COUPLES)[0], typeName: 'Engagement', day };
-      return {
-        clientName: random.pickItem(FAMILIES),
-        typeName: dayOffset === 17 ? 'Other' : 'Family',
-        day,
-      };
-    });
-    return [buildWedding(couple, addDays(saturday, 14)), ...portraitSessions];
+    const portraitSessions = PORTRAIT_SLOTS.map(([typeName, dayOffsets]): SampleBooking => ({
+      typeName,
+      clientName:
+        typeName === 'Engagement' ? random.pickItem(COUPLES)[0] : random.pickItem(FAMILIES),
+      day: addDays(saturday, random.pickItem(dayOffsets)),
+    }));
+    return [
+      buildWedding(couple, addDays(saturday, random.pickItem([0, 7, 14, 21]))),
+      ...portraitSessions,
+    ];
   });
+}
+
+/** Gives the first screen something to show on any date. */
+function ensureBookingToday(bookings: SampleBooking[], now: Timestamp): SampleBooking[] {
+  if (bookings.some(({ day, status }) => isSameDay(day, now) && status !== 'cancelled'))
+    return bookings;
+  return [
+    ...bookings,
+    { clientName: 'Mei Tanaka', typeName: 'Family', day: new Date(now), time: '16:00' },
+  ];
 }
 
 function buildSampleClients(random: Random): ScenarioClient[] {
@@ -223,16 +244,21 @@ export function buildSampleScenario(now: Timestamp): Scenario {
   const clients = buildSampleClients(random);
   const bookings = [...listCurrentMonthBookings(now), ...listOtherMonthBookings(now, random)];
 
-  const records = bookings.map(({ clientName, day, time, progress, ...fields }, index) => {
-    const session = {
-      ...buildSession(`session-${index + 1}`, fields.typeName, day, random),
-      ...(time && { start: `${toDateKey(day)}T${time}` }),
-      ...fields,
-      clientId: clients.find(({ name }) => name === clientName)?.id,
-    };
-    const defaultProgress = Date.parse(session.start) < now ? 'paid' : 'deposit';
-    return { session, payments: buildPayments(session, progress ?? defaultProgress, now, random) };
-  });
+  const records = ensureBookingToday(bookings, now).map(
+    ({ clientName, day, time, progress, ...fields }, index) => {
+      const session = {
+        ...buildSession(`session-${index + 1}`, fields.typeName, day, random),
+        ...(time && { start: `${toDateKey(day)}T${time}` }),
+        ...fields,
+        clientId: clients.find(({ name }) => name === clientName)?.id,
+      };
+      const defaultProgress = Date.parse(session.start) < now ? 'paid' : 'deposit';
+      return {
+        session,
+        payments: buildPayments(session, progress ?? defaultProgress, now, random),
+      };
+    },
+  );
   const sessions = records.map(({ session }) => session);
   const otherContacts = OTHER_CONTACTS.map((name, index) => buildClient(name, 80 + index, random));
 

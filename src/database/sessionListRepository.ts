@@ -2,7 +2,12 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { and, asc, count, desc, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Amount, Timestamp } from '../domain/records';
-import { MAX_DURATION_MINUTES, type SessionListName, type SessionSummary } from '../domain/session';
+import {
+  MAX_DURATION_MINUTES,
+  type ScheduleSegment,
+  type SessionListName,
+  type SessionSummary,
+} from '../domain/session';
 import { buildEndExpression, isNotCancelled } from './conflictCondition';
 import type { QueryExecutor } from './database';
 import { isNotDeleted } from './queryHelpers';
@@ -81,16 +86,24 @@ export function listSessionPage(
   }).all();
 }
 
-export async function countSessions(
-  executor: QueryExecutor,
-  filter: SessionListFilter,
-): Promise<number> {
+async function countSessions(executor: QueryExecutor, filter: SessionListFilter): Promise<number> {
   const { where } = getListDefinition(filter);
   const [row] = await executor
     .select({ sessionCount: count() })
     .from(sessions)
     .where(and(isNotDeleted(sessions), where, ...filter.searchTerms.map(containsTerm)));
   return row?.sessionCount ?? 0;
+}
+
+/** Subtracts from the total, which avoids evaluating a condition on the whole history. */
+export async function countSegments(
+  executor: QueryExecutor,
+  searchTerms: string[],
+  now: Timestamp,
+): Promise<Record<ScheduleSegment, number>> {
+  const total = await countSessions(executor, { listName: 'all', searchTerms, now });
+  const upcoming = await countSessions(executor, { listName: 'upcoming', searchTerms, now });
+  return { upcoming, past: total - upcoming };
 }
 
 /** Sums the sessions of the `outstanding` list, optionally only those ended by `endedBy`. */

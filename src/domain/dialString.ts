@@ -10,7 +10,10 @@ export interface DialString {
 const KEYPAD_LETTERS = ['', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
 /** A number such as `1-800-FLOWERS`: too few digits to dial, continued by capital letters. */
 const VANITY_NUMBER_PATTERN = /^[+(]?(?:\d[\s().-]*){3,7}[.-][A-Z][A-Z\d-]{3,}$/;
-const NUMBER_PATTERN = /\(?[+*#]*[\s(]*\d(?:[\d\s()./*\p{Pd}]|#(?!\s*\d))*/gu;
+/** A remark such as `(2nd line)`, whose digits are not part of the number. */
+const REMARK_PATTERN = /\((?!ext|x\s*\d)[^()]*\p{L}[^()]*\)/giu;
+/** An optional service code such as `#31#`, then digits and their usual separators. */
+const NUMBER_PATTERN = /(?:[*#]+\d+#)?\(?[+*]?[\s(]*\d[\d\s()./\p{Pd}−ー·]*/gu;
 const EXTENSION_PATTERN = /^(?:[,;]?\s*(?:ext[a-z]*[.:=]?|x|#)\s*|[,;]+)(\d{1,6})(?![\d\s-]*\d)/i;
 const MIN_COMPLETE_NUMBER_DIGITS = 7;
 
@@ -37,7 +40,7 @@ function selectFirstAlternative(text: string): string {
  * number stays national, because the dialler knows the SIM's country and the app does not.
  */
 export function parseDialString(phone: string): DialString | null {
-  const text = convertVanityLetters(normalizeDigits(phone).trim());
+  const text = convertVanityLetters(normalizeDigits(phone).replace(REMARK_PATTERN, '|').trim());
   const matches = [...text.matchAll(NUMBER_PATTERN)];
   const match = matches.find(([candidate]) => isCompleteNumber(candidate)) ?? matches[0];
   if (!match) return null;

@@ -15,7 +15,7 @@ import { createWholeNumberSchema } from './wholeNumberSchema';
 const DEFAULT_START_HOUR = 10;
 const DURATION_ERROR = 'Duration must be from 15 minutes to 24 hours';
 
-export const DURATION_PRESETS = [15, 20, 30, 45, 60, 90, 120, 180, 240, 360, 480, 600] as const;
+export const DURATION_PRESETS = [15, 20, 30, 45, 60, 90, 120, 240, 480, 600] as const;
 
 /** What the Session Editor saves. `addToDeviceCalendar` belongs to this device. */
 export interface SessionDraft extends Omit<SessionFields, 'status'> {

@@ -46,8 +46,8 @@ export function useIsSelectedInPane(id: string): boolean {
 }
 
 /**
- * For a modal screen: returns a function that closes every modal and shows `route`, in place of
- * the visible detail if that is of the same kind.
+ * For a modal screen: returns a function that closes the topmost modals and shows `route`, in
+ * place of the detail below them if that is of the same kind.
  */
 export function useCloseToDetail(): (route: DetailRoute) => void {
   const navigation = useRootNavigation();
@@ -55,17 +55,22 @@ export function useCloseToDetail(): (route: DetailRoute) => void {
   const panes = paneStore.useStoreApi();
 
   return (route) => {
-    const { tabsRoute, activeTab, detailRoutes } = splitRootState(navigation.getState());
-    if (isWideLayout) {
+    const state = navigation.getState();
+    const baseIndex = state.routes.findLastIndex(
+      ({ name }) => name === 'Tabs' || name === 'Detail',
+    );
+    const baseParams = state.routes[baseIndex]?.params ?? {};
+    if (isWideLayout && baseIndex === 0) {
+      const { activeTab } = splitRootState(state);
       const stack = panes.getState()[activeTab];
       const keptStack = stack.at(-1)?.kind === route.kind ? stack.slice(0, -1) : stack;
       panes.setState({ [activeTab]: [...keptStack, route] });
       navigation.popToTop();
-    } else if (detailRoutes.at(-1)?.params.kind === route.kind) {
+    } else if ('kind' in baseParams && baseParams.kind === route.kind) {
       navigation.popTo('Detail', route);
     } else {
-      const routes = [tabsRoute, ...detailRoutes, { name: 'Detail', params: route }];
-      navigation.dispatch(buildResetAction(routes));
+      const keptRoutes = state.routes.slice(0, baseIndex + 1);
+      navigation.dispatch(buildResetAction([...keptRoutes, { name: 'Detail', params: route }]));
     }
   };
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { parseSearchTerms } from '../domain/search';
 import { useLocale } from '../store/environmentStore';
@@ -6,17 +6,13 @@ import { useLocale } from '../store/environmentStore';
 export interface Search {
   query: string;
   setQuery: (query: string) => void;
-  /** Deferred, so that filtering a list never delays the typed character. */
+  /** Not deferred: FlashList changes its layout while rendering, so a render must not be paused. */
   terms: string[];
 }
 
 export function useSearch(): Search {
   const { regionCode } = useLocale();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const terms = useMemo(
-    () => parseSearchTerms(deferredQuery, regionCode),
-    [deferredQuery, regionCode],
-  );
+  const terms = useMemo(() => parseSearchTerms(query, regionCode), [query, regionCode]);
   return { query, setQuery, terms };
 }

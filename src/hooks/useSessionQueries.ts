@@ -6,7 +6,7 @@ import { isEventLinkEnabled } from '../database/deviceEventRepository';
 import { listSessionPayments } from '../database/paymentRepository';
 import { findRecords, readRecord } from '../database/recordStorage';
 import {
-  countSessions,
+  countSegments,
   listSessionPage,
   SESSION_PAGE_SIZE,
 } from '../database/sessionListRepository';
@@ -90,12 +90,7 @@ export function useSegmentCounts(
   const { clock } = useServices();
   return useDatabaseQuery(
     ['segmentCounts', searchTerms],
-    async (executor) => {
-      const filter = { searchTerms, now: clock.getNow() };
-      const total = await countSessions(executor, { ...filter, listName: 'all' });
-      const upcoming = await countSessions(executor, { ...filter, listName: 'upcoming' });
-      return { upcoming, past: total - upcoming };
-    },
+    (executor) => countSegments(executor, searchTerms, clock.getNow()),
     { dependencies: LIST_DEPENDENCIES, keepsPreviousData: true },
   ).data;
 }

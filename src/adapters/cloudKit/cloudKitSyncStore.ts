@@ -9,7 +9,7 @@ import {
 } from './cloudKitModule';
 
 /** CloudKit calls can stay pending indefinitely without a network. */
-export const REQUEST_TIMEOUT_MS = 60_000;
+const REQUEST_TIMEOUT_MS = 60_000;
 const MAX_CONFLICT_RETRIES = 3;
 
 async function awaitResult<Value>(request: Promise<CloudKitResult<Value>>): Promise<Value> {

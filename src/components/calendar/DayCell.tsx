@@ -15,6 +15,7 @@ import { Touchable } from '../common/Touchable';
 import { SessionDots, SessionNames } from './DaySessions';
 import { MonthGridContext } from './MonthGridContext';
 
+const COMPACT_HEIGHT = 52;
 const SELECTED_STYLE = { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent) };
 const BOOKED_STYLE = { borderColor: 'transparent', backgroundColor: colors.surface };
 const PLAIN_STYLE = { borderColor: 'transparent' };
@@ -35,11 +36,13 @@ export function DayCell({ date, onPress }: DayCellProps): ReactElement | null {
   const isToday = environmentStore.useSelector(({ today }) => today === date?.dateString);
   if (!date || !grid) return null;
 
-  const { month, highlightedTypeId, tallCellSize } = grid;
+  const { month, highlightedTypeId, tallCellHeight } = grid;
+  const isTall = tallCellHeight !== null;
+  const DaySessions = isTall ? SessionNames : SessionDots;
   const { sessions = [], hasConflict = false } = month.bookedDays.get(date.dateString) ?? {};
   const isBooked = sessions.length > 0;
   const monthTone = toMonthKey(date.dateString) === month.monthKey ? 'textPrimary' : 'textMuted';
-  const unselectedStyle = isBooked && !tallCellSize ? BOOKED_STYLE : PLAIN_STYLE;
+  const unselectedStyle = isBooked && !isTall ? BOOKED_STYLE : PLAIN_STYLE;
   const labelParts = [
     formatLongDate(parseDateKey(date.dateString)),
     isBooked ? formatCount(sessions.length, 'session') : 'free',
@@ -52,15 +55,15 @@ export function DayCell({ date, onPress }: DayCellProps): ReactElement | null {
       testID={`calendar-day-${date.dateString}`}
       label={joinTexts(labelParts, ', ')}
       aria-selected={isSelected}
-      className={`self-stretch ${tallCellSize ? 'border-t border-divider' : 'p-0.5'}`}
-      style={{ height: tallCellSize?.height ?? 52 }}
+      className={`self-stretch ${isTall ? 'border-t border-divider' : 'p-0.5'}`}
+      style={{ height: tallCellHeight ?? COMPACT_HEIGHT }}
       onPress={() => {
         haptics.playFeedback('selection');
         onPress?.(date);
       }}
     >
       <View
-        className={`flex-1 rounded-control border-[1.5px] ${tallCellSize ? 'items-start p-1' : 'items-center pt-0.5'}`}
+        className={`flex-1 rounded-control border-[1.5px] ${isTall ? 'items-start p-1' : 'items-center pt-0.5'}`}
         style={isSelected ? SELECTED_STYLE : unselectedStyle}
       >
         <View
@@ -74,18 +77,9 @@ export function DayCell({ date, onPress }: DayCellProps): ReactElement | null {
             {date.day}
           </Text>
         </View>
-        {isBooked && !tallCellSize && (
-          <SessionDots sessions={sessions} highlightedTypeId={highlightedTypeId} />
-        )}
-        {isBooked && tallCellSize && (
-          <SessionNames
-            sessions={sessions}
-            highlightedTypeId={highlightedTypeId}
-            cellWidth={tallCellSize.width}
-          />
-        )}
+        {isBooked && <DaySessions sessions={sessions} highlightedTypeId={highlightedTypeId} />}
         {hasConflict && (
-          <View className={`absolute ${tallCellSize ? 'right-1.5 top-2.5' : '-right-1 -top-1'}`}>
+          <View className={`absolute ${isTall ? 'right-1.5 top-2.5' : '-right-1 -top-1'}`}>
             <Icon name="warning" size={13} tone="danger" />
           </View>
         )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { SessionSummary } from '../../domain/session';
 import { applyOpacity } from '../../theme/tokens';
@@ -8,7 +8,7 @@ import { Text } from '../common/Text';
 
 const MAX_VISIBLE_SESSIONS = 3;
 const DIMMED_OPACITY = 0.35;
-const FULL_NAME_MIN_WIDTH = 96;
+const FULL_NAME_MIN_WINDOW_WIDTH = 1080;
 const COMPACT_COUNT_STYLE = { fontSize: 10, lineHeight: 12 };
 
 interface DaySessionsProps {
@@ -59,10 +59,12 @@ export function SessionDots(props: DaySessionsProps): ReactElement {
   );
 }
 
-export function SessionNames({
-  cellWidth,
-  ...props
-}: DaySessionsProps & { cellWidth: number }): ReactElement {
+function getShortName(clientName: string): string | undefined {
+  return clientName.replace(/^the /i, '').split(' ')[0];
+}
+
+export function SessionNames(props: DaySessionsProps): ReactElement {
+  const fitsFullName = useWindowDimensions().width >= FULL_NAME_MIN_WINDOW_WIDTH;
   return (
     <View className="gap-0.5 self-stretch pl-1.5 pt-0.5">
       {props.sessions.slice(0, MAX_VISIBLE_SESSIONS).map((session) => (
@@ -75,9 +77,7 @@ export function SessionNames({
             allowFontScaling={false}
             className="flex-1"
           >
-            {cellWidth < FULL_NAME_MIN_WIDTH
-              ? session.clientName.replace(/^the /i, '').split(' ')[0]
-              : session.clientName}
+            {fitsFullName ? session.clientName : getShortName(session.clientName)}
           </Text>
         </View>
       ))}

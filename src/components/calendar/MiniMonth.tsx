@@ -12,7 +12,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 const CELL_WIDTH = 16;
-const CELL_HEIGHT = 18;
+const CELL_HEIGHT = 20;
 const GRID_WIDTH = 7 * CELL_WIDTH;
 const GRID_HEIGHT = 6 * CELL_HEIGHT;
 
@@ -59,16 +59,16 @@ export function MiniMonth({ month, onPress }: MiniMonthProps): ReactElement {
                 {color && (
                   <Rect
                     x={x + 0.5}
-                    y={y + 1}
+                    y={y + 1.5}
                     width={CELL_WIDTH - 1}
-                    height={CELL_HEIGHT - 2}
+                    height={CELL_HEIGHT - 3}
                     rx={4.5}
                     fill={color}
                   />
                 )}
                 <SvgText
                   x={x + CELL_WIDTH / 2}
-                  y={y + 12.4}
+                  y={y + CELL_HEIGHT / 2 + 3.4}
                   textAnchor="middle"
                   fontSize={9.5}
                   fontFamily={color || dateKey === today ? fontFamilies.bold : fontFamilies.regular}

@@ -50,14 +50,14 @@ function WeekdayRow({ isLeftAligned }: { isLeftAligned: boolean }): ReactElement
 export const MonthGrid = memo(function MonthGrid({
   month,
   highlightedTypeId,
-  tallCellSize,
+  tallCellHeight,
 }: MonthGridState): ReactElement {
   const { firstWeekday } = useLocale();
   const { selectDate, shiftMonth } = useCalendarActions();
   const panes = paneStore.useStoreApi();
   const gridState = useMemo(
-    () => ({ month, highlightedTypeId, tallCellSize }),
-    [month, highlightedTypeId, tallCellSize],
+    () => ({ month, highlightedTypeId, tallCellHeight }),
+    [month, highlightedTypeId, tallCellHeight],
   );
 
   const { monthKey } = month;
@@ -84,7 +84,7 @@ export const MonthGrid = memo(function MonthGrid({
 
   return (
     <MonthGridContext value={gridState}>
-      <WeekdayRow isLeftAligned={tallCellSize !== null} />
+      <WeekdayRow isLeftAligned={tallCellHeight !== null} />
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} className="overflow-hidden">
           {/* The key matters: given a new month, the library first renders the old one again. */}

@@ -6,7 +6,7 @@ export interface MonthGridState {
   month: CalendarMonth;
   highlightedTypeId: string | null;
   /** Set in a wide window, where cells are tall and name their clients. */
-  tallCellSize: { width: number; height: number } | null;
+  tallCellHeight: number | null;
 }
 
 /** Excludes the selected date, so that selecting a day re-renders only the two cells involved. */

@@ -1,5 +1,5 @@
 import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { parseDateKey } from '../../domain/dateKey';
@@ -11,26 +11,23 @@ import type { MonthGridState } from './MonthGridContext';
 const MIN_CELL_HEIGHT = 108;
 
 /** Stretches the month's rows over the available height, and scrolls when that is too small. */
-export function TallMonthGrid(props: Omit<MonthGridState, 'tallCellSize'>): ReactElement {
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+export function TallMonthGrid(props: Omit<MonthGridState, 'tallCellHeight'>): ReactElement {
+  const [height, setHeight] = useState(0);
   const rowCount = getWeeksInMonth(parseDateKey(props.month.monthKey), {
     weekStartsOn: useLocale().firstWeekday,
   });
-  const tallCellSize = useMemo(
-    () => ({
-      width: width / 7,
-      height: Math.max(Math.floor((height - WEEKDAY_ROW_HEIGHT) / rowCount), MIN_CELL_HEIGHT),
-    }),
-    [width, height, rowCount],
+  const cellHeight = Math.max(
+    Math.floor((height - WEEKDAY_ROW_HEIGHT) / rowCount),
+    MIN_CELL_HEIGHT,
   );
 
   return (
     <ScrollView
       className="mx-3 flex-1"
       alwaysBounceVertical={false}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <MonthGrid {...props} tallCellSize={tallCellSize} />
+      <MonthGrid {...props} tallCellHeight={cellHeight} />
     </ScrollView>
   );
 }

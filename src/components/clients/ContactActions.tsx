@@ -19,10 +19,12 @@ interface ActionTileProps {
   label: string;
   icon: IconName;
   disabled?: boolean;
+  /** Looks disabled, and still responds so that it can say why it cannot act. */
+  isMuted?: boolean;
   onPress: () => void;
 }
 
-function ActionTile({ label, icon, disabled, onPress }: ActionTileProps): ReactElement {
+function ActionTile({ label, icon, disabled, isMuted, onPress }: ActionTileProps): ReactElement {
   return (
     <Touchable
       label={label}
@@ -31,8 +33,8 @@ function ActionTile({ label, icon, disabled, onPress }: ActionTileProps): ReactE
       onPress={onPress}
     >
       <View className="min-w-14 items-center gap-1">
-        <Icon name={icon} size={22} tone={disabled ? 'border' : 'accent'} />
-        <Text variant="caption" tone={disabled ? 'textMuted' : 'textPrimary'}>
+        <Icon name={icon} size={22} tone={disabled || isMuted ? 'border' : 'accent'} />
+        <Text variant="caption" tone={disabled || isMuted ? 'textMuted' : 'textPrimary'}>
           {label}
         </Text>
       </View>
@@ -40,18 +42,13 @@ function ActionTile({ label, icon, disabled, onPress }: ActionTileProps): ReactE
   );
 }
 
-interface RecipientTileProps extends Omit<ActionTileProps, 'onPress'> {
+interface RecipientTileProps extends Omit<ActionTileProps, 'onPress' | 'disabled'> {
   recipients: Recipient[];
   onSelect: (address: string) => void;
 }
 
 /** Acts at once for one recipient, and asks which when there are two. */
-function RecipientTile({
-  recipients,
-  onSelect,
-  disabled,
-  ...tileProps
-}: RecipientTileProps): ReactElement {
+function RecipientTile({ recipients, onSelect, ...tileProps }: RecipientTileProps): ReactElement {
   const sheet = useSheet();
   const { regionCode } = useLocale();
   const [firstRecipient, secondRecipient] = recipients;
@@ -63,7 +60,7 @@ function RecipientTile({
 
   return (
     <>
-      <ActionTile {...tileProps} disabled={disabled || !firstRecipient} onPress={handlePress} />
+      <ActionTile {...tileProps} disabled={!firstRecipient} onPress={handlePress} />
       {secondRecipient && (
         <ActionSheet
           controller={sheet}
@@ -107,7 +104,7 @@ export function ContactActions({
           label="Call"
           icon="call"
           recipients={phoneRecipients}
-          disabled={!hasTelephony}
+          isMuted={!hasTelephony}
           onSelect={callPhone}
         />
         <RecipientTile

@@ -15,6 +15,8 @@ interface ChipProps extends Action {
   /** Adds a dot, and replaces the accent colour of the checked state. */
   color?: string;
   count?: number;
+  /** Reduces the minimum padding, so that more chips share a line of a `ChipGroup`. */
+  isNarrow?: boolean;
 }
 
 export function Chip({
@@ -24,6 +26,7 @@ export function Chip({
   role = 'radio',
   color,
   count,
+  isNarrow,
 }: ChipProps): ReactElement {
   const { haptics } = useServices();
   const checkedColor = color ?? colors.accent;
@@ -37,14 +40,14 @@ export function Chip({
       role={role}
       label={joinTexts([label, count?.toString()], ', ')}
       aria-checked={isChecked}
-      className="max-w-full justify-center"
+      className="max-w-full grow justify-center"
       onPress={() => {
         haptics.playFeedback('selection');
         onPress();
       }}
     >
       <View
-        className="flex-row items-center justify-center gap-1.5 rounded-full border px-2.5 py-1.5"
+        className={`flex-row items-center justify-center gap-1.5 rounded-full border py-1.5 ${isNarrow ? 'px-1.5' : 'px-2.5'}`}
         style={style}
       >
         {color ? <ColorDot color={color} /> : null}
@@ -66,6 +69,7 @@ export function Chip({
   );
 }
 
+/** Chips that wrap, and stretch to fill each line. */
 export function ChipGroup({
   label,
   children,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { layout } from '../../theme/tokens';
 import { JumpIndex } from './JumpIndex';
+import { ListCell } from './ListCell';
 import { SectionTitle } from './Section';
 
 const JUMP_INDEX_GUTTER = 30;
@@ -68,6 +69,7 @@ export function GroupedList<Item extends { id: string }>(
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

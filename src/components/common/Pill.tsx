@@ -23,11 +23,11 @@ export function Pill({
     : { borderColor: 'transparent', backgroundColor: applyOpacity(color) };
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 rounded-full border px-[7px] py-0.5"
+      className="max-w-full flex-row items-center gap-1 rounded-control border px-[7px] py-0.5"
       style={style}
     >
       {icon && <Icon name={icon} size={13} color={color} />}
-      <Text variant="caption" weight="semibold" color={color} className="shrink">
+      <Text variant="caption" weight="semibold" color={color} numberOfLines={2} className="shrink">
         {label}
       </Text>
     </View>

@@ -44,6 +44,7 @@ function ReminderPicker({
           {presets.map((preset) => (
             <Chip
               key={formatReminder(preset)}
+              isNarrow
               role="button"
               label={formatReminder(preset)}
               onPress={() => selectReminder(preset)}
@@ -74,7 +75,10 @@ export function ReminderSheet({
     <Sheet controller={controller} title="Remind me">
       <ReminderPicker
         {...pickerProps}
-        onSelect={(reminder) => controller.close(() => onSelect(reminder))}
+        onSelect={(reminder) => {
+          onSelect(reminder);
+          controller.close();
+        }}
       />
     </Sheet>
   );

@@ -77,7 +77,7 @@ export function ConflictSheet(props: ConflictSheetProps): ReactElement {
       {conflicts.map((conflict) => (
         <View key={conflict.id} className="rounded-card bg-surfaceRaised">
           <SessionRow
-            session={conflict}
+            session={{ ...conflict, hasConflict: false }}
             timeLines={[formatTime(conflict.start), formatTime(conflict.end)]}
             subtitle={joinTexts([conflict.clientName, conflict.location])}
           />

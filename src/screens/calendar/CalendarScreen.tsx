@@ -42,7 +42,7 @@ function CalendarContent({ month, agenda }: DisplayedMonth): ReactElement {
       ) : (
         <ScrollView stickyHeaderIndices={[DAY_HEADER_INDEX]}>
           <View className="px-[1.8%]">
-            <MonthGrid month={month} highlightedTypeId={highlightedTypeId} tallCellSize={null} />
+            <MonthGrid month={month} highlightedTypeId={highlightedTypeId} tallCellHeight={null} />
           </View>
           <View className="px-gutter">{legend}</View>
           <View>

@@ -32,7 +32,7 @@ function EmptyPaymentList({ listName }: { listName: SessionListName }): ReactEle
         icon="checkmark-done"
         tone="success"
         title="Nothing outstanding"
-        message="Give a session a price, and what is owed shows up here."
+        message="Nobody owes you anything. New balances will appear here."
       />
     );
   }

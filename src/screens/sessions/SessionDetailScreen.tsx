@@ -67,6 +67,18 @@ export function SessionDetailScreen({ sessionId }: { sessionId: string }): React
           ) : null}
         </RowGroup>
         <PaymentSummaryCard session={session} client={client} />
+        {!isCancelled && (
+          <RowGroup>
+            <Row
+              icon="play-skip-forward-outline"
+              tone="accent"
+              title="Book next slot"
+              label="Book next slot"
+              subtitle={`Same setup, from ${formatTime(session.end)}`}
+              onPress={() => openEditor('nextSlot')}
+            />
+          </RowGroup>
+        )}
         {payments.length > 0 && (
           <Section title="Payments">
             <RowGroup>
@@ -82,22 +94,12 @@ export function SessionDetailScreen({ sessionId }: { sessionId: string }): React
             <ReminderList start={session.start} reminders={session.reminders} />
           </Section>
         )}
-        {!isCancelled && (
+        {!isCancelled && isInDeviceCalendar && (
           <RowGroup>
-            {isInDeviceCalendar && (
-              <Row
-                icon="calendar-outline"
-                title="Add to device calendar"
-                trailing={<Text tone="textSecondary">On</Text>}
-              />
-            )}
             <Row
-              icon="play-skip-forward-outline"
-              tone="accent"
-              title="Book next slot"
-              label="Book next slot"
-              subtitle={`Same setup, from ${formatTime(session.end)}`}
-              onPress={() => openEditor('nextSlot')}
+              icon="calendar-outline"
+              title="Add to device calendar"
+              trailing={<Text tone="textSecondary">On</Text>}
             />
           </RowGroup>
         )}

@@ -3,7 +3,7 @@ import { useWatch, type FieldErrors } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
 import { RowGroup } from '../../components/common/Card';
-import { Chip, ChipScroller } from '../../components/common/Chip';
+import { Chip, ChipGroup } from '../../components/common/Chip';
 import { DateTimeField } from '../../components/common/DateTimeField';
 import { FieldError } from '../../components/common/FieldError';
 import { InputRow } from '../../components/common/InputRow';
@@ -100,17 +100,18 @@ export function SessionEditorForm({
         <ClientPickerRow client={client} errorMessage={errors.clientId?.message} />
         <InputRow form={form} name="title" label="Title" placeholder="Optional" />
       </RowGroup>
-      <ChipScroller>
+      <ChipGroup label="Session type">
         {types.map((type) => (
           <Chip
             key={type.id}
+            isNarrow
             label={type.name}
             color={type.colorHex}
             isChecked={type.id === typeId}
             onPress={() => selectType(type)}
           />
         ))}
-      </ChipScroller>
+      </ChipGroup>
       <FieldError message={errors.typeId?.message} />
       <Section title="When">
         <RowGroup>

@@ -101,7 +101,7 @@ export function SettingsScreen(): ReactElement {
           <CalendarAccessSwitch
             icon="layers-outline"
             title="Check other calendars"
-            subtitle="Warns of appointments too."
+            subtitle="Warn about appointments too."
             isOn={checkDeviceCalendars}
             onChange={(isOn) => updateSettings({ checkDeviceCalendars: isOn })}
           />

@@ -10,10 +10,10 @@ import { updateSettings } from '../updateSettings';
 import { adoptCurrentAccount, retryQuarantinedRecords, runSyncCycle } from './syncCycle';
 import type { SyncProgress } from './syncStatus';
 
-export const CHANGE_DEBOUNCE_MS = 1000;
-export const POLL_INTERVAL_MS = 20_000;
-export const SLOW_REQUEST_MS = 5000;
-export const INITIAL_BACKOFF_MS = 5000;
+const CHANGE_DEBOUNCE_MS = 1000;
+const POLL_INTERVAL_MS = 20_000;
+const SLOW_REQUEST_MS = 5000;
+const INITIAL_BACKOFF_MS = 5000;
 const MAX_BACKOFF_MS = 300_000;
 
 /** Decides when sync cycles run, runs one at a time, and publishes their progress. */
@@ -136,7 +136,10 @@ export class SyncScheduler {
       pullChanges: async (since) => {
         const page = await this.reportIfSlow(store.pullChanges(since));
         const isFirstSync = this.context.settingsStore.getState().lastSyncAt === null;
-        this.progressStore.setState({ isRestoring: isFirstSync && page.hasMore });
+        const isRestoring = isFirstSync && page.hasMore;
+        this.progressStore.setState(
+          isRestoring ? { isRestoring, status: 'ready' } : { isRestoring },
+        );
         return page;
       },
     };
