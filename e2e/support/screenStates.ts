@@ -1,5 +1,5 @@
 import type { App, OpenOptions } from './app';
-import { LONGEST_TEXT_SCENARIO, WEDDING_SCENARIO } from './scenarios';
+import { LONGEST_TEXT_SCENARIO, WEDDING_SCENARIO } from '../../dev/testing/testScenarios';
 
 type Step = string | RegExp | Record<string, string> | ((app: App) => Promise<unknown>);
 
