@@ -27,7 +27,7 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
     const { Platform, View } = jest.requireActual('react-native');
     React.useEffect(() => {
       if (!visible && Platform.OS === 'ios') onDismiss();
-    }, [visible, onDismiss]);
+    }, [visible, onDismiss, Platform.OS]);
     const { jsx } = jest.requireActual('react/jsx-runtime');
     return visible ? jsx(View, { ...props, testID: 'sheet', children }) : null;
   }

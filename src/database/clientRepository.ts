@@ -23,16 +23,14 @@ export async function findVisibleClient(
 }
 
 /**
- * Returns every client, hidden ones included. The rows travel as one JSON value, which is
- * several times faster than converting thousands of rows one by one.
+ * Returns every client, hidden ones included, in roughly alphabetical order so that collating
+ * them is cheap. The rows travel as one JSON value, which avoids converting them one by one.
  */
 export async function listClientEntries(executor: QueryExecutor): Promise<NamedEntry[]> {
-  const entry = sql`json_object('id', ${clients.id}, 'name', ${clients.name},
-    'searchText', ${clients.searchText})`;
-  const [row] = await executor
-    .select({ entries: sql<string>`json_group_array(${entry})` })
-    .from(clients);
-  return JSON.parse(row?.entries ?? '[]');
+  const [row] = await executor.values<[string]>(sql`
+    SELECT json_group_array(json_object('id', id, 'name', name, 'searchText', search_text))
+    FROM (SELECT id, name, search_text FROM ${clients} ORDER BY search_text)`);
+  return JSON.parse(row?.[0] ?? '[]');
 }
 
 export async function listHiddenClientIds(executor: QueryExecutor): Promise<string[]> {

@@ -1,8 +1,8 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { SyncRecord } from '../domain/syncPayload';
 import type { QueryExecutor } from './database';
-import { buildUpsertAssignments, isInList } from './queryHelpers';
+import { isInList } from './queryHelpers';
 import { quarantinedRecords } from './schema/syncTables';
 
 export function listQuarantinedRecords(
@@ -28,7 +28,7 @@ export async function quarantineRecords(
       .values({ ...record, pending: false })
       .onConflictDoUpdate({
         target: quarantinedRecords.recordName,
-        set: buildUpsertAssignments(getTableColumns(quarantinedRecords)),
+        set: { payload: record.payload, pending: false },
       });
   }
 }

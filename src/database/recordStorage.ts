@@ -1,15 +1,13 @@
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { buildClientSearchText } from '../domain/clientSearch';
+import { memoizeByReference } from '../domain/memoize';
 import type { RecordType, StoredRecord } from '../domain/records';
 import { normalizeText } from '../domain/search';
 import type { QueryExecutor } from './database';
-import { buildUpsertAssignments, isInList } from './queryHelpers';
+import { isInList } from './queryHelpers';
 import { clients, payments, sessions, sessionTypes } from './schema/recordTables';
-
-/** Keeps one INSERT far below SQLite's limit of 32,766 bound parameters. */
-const UPSERT_BATCH_SIZE = 200;
 
 interface RecordStorage<Type extends RecordType> {
   table: SQLiteTable & { id: SQLiteColumn; changeId: SQLiteColumn; updatedAt: SQLiteColumn };
@@ -49,6 +47,21 @@ export async function readRecord<Type extends RecordType>(
   return record;
 }
 
+/** The statement reads its rows from one JSON array, so it serves batches of any size. */
+const getUpsertClauses = memoizeByReference((table: SQLiteTable) => {
+  const { receivedAmount, ...writableColumns } = getTableColumns(table);
+  const names = Object.values(writableColumns).map(({ name }) => name);
+  const values = Object.keys(writableColumns).map((key) => `value ->> '${key}'`);
+  const assignments = names
+    .filter((name) => name !== 'id')
+    .map((name) => `${name} = excluded.${name}`);
+  return {
+    insert: sql.raw(`INSERT INTO ${getTableName(table)} (${names.join()}) SELECT ${values.join()}`),
+    // SQLite needs a WHERE clause to tell ON CONFLICT from a join constraint.
+    onConflict: sql.raw(`WHERE true ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`),
+  };
+});
+
 /** Stores `records` with the versions that they carry. Local edits go through `RecordWriter`. */
 export async function upsertRecords<Type extends RecordType>(
   executor: QueryExecutor,
@@ -56,14 +69,7 @@ export async function upsertRecords<Type extends RecordType>(
   records: readonly StoredRecord<Type>[],
 ): Promise<void> {
   const { table, buildSearchText }: RecordStorage<Type> = STORAGE_BY_RECORD_TYPE[recordType];
-  const { receivedAmount, ...writableColumns } = getTableColumns<SQLiteTable>(table);
-  for (let offset = 0; offset < records.length; offset += UPSERT_BATCH_SIZE) {
-    const rows = records
-      .slice(offset, offset + UPSERT_BATCH_SIZE)
-      .map((record) => ({ ...record, searchText: buildSearchText?.(record) }));
-    await executor
-      .insert<SQLiteTable>(table)
-      .values(rows)
-      .onConflictDoUpdate({ target: table.id, set: buildUpsertAssignments(writableColumns) });
-  }
+  const { insert, onConflict } = getUpsertClauses(table);
+  const rows = records.map((record) => ({ ...record, searchText: buildSearchText?.(record) }));
+  await executor.run(sql`${insert} FROM json_each(${JSON.stringify(rows)}) ${onConflict}`);
 }

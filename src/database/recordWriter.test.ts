@@ -32,8 +32,13 @@ test('writes nothing when no value changes', async () => {
   expect(await device.context.database.read(countPendingChanges)).toBe(0);
 });
 
-test('stores text with SQL syntax unchanged', async () => {
-  const name = `O'Neill"; DROP TABLE clients; -- 100% _?`;
+test.each([
+  `O'Neill"; DROP TABLE clients; -- 100% _?`,
+  '{"a": [1]}',
+  '007',
+  'null',
+  '🌸 田中\n\\u00e9',
+])('stores the text %j unchanged', async (name) => {
   await renameClient(name);
   expect((await getRecord(device.context, 'client', 'client-1')).name).toBe(name);
 });

@@ -62,7 +62,7 @@ function getListDefinition({ listName, now }: SessionListFilter): ListDefinition
 function containsTerm(term: string): SQL {
   return sql`(instr(${sessions.searchText}, ${term})
     OR ${sessions.clientId} IN (SELECT id FROM ${clients} WHERE instr(search_text, ${term}))
-    OR (${sessions.title} = ''
+    OR (${sessions.searchText} = ''
       AND ${sessions.typeId} IN (SELECT id FROM ${sessionTypes} WHERE instr(search_text, ${term}))))`;
 }
 

@@ -7,7 +7,7 @@ import type { SessionSummary } from '../domain/session';
 import type { TimeInterval } from '../domain/timeInterval';
 import { buildEndExpression, conflictsWithInterval, overlapsInterval } from './conflictCondition';
 import type { QueryExecutor } from './database';
-import { isNotDeleted } from './queryHelpers';
+import { isInList, isNotDeleted } from './queryHelpers';
 import { sessions, sessionTypes } from './schema/recordTables';
 import { prepareSessionSummaryQuery, sessionLabelColumns } from './sessionSummaryQuery';
 
@@ -16,8 +16,8 @@ const intervalPlaceholders = { start: sql.placeholder('start'), end: sql.placeho
 /** Generating the SQL costs more than running it, so the frequent queries are prepared once. */
 const getPreparedQueries = memoizeByReference((executor: QueryExecutor) => ({
   byId: prepareSessionSummaryQuery(executor, { where: eq(sessions.id, sql.placeholder('id')) }),
-  byClient: prepareSessionSummaryQuery(executor, {
-    where: eq(sessions.clientId, sql.placeholder('clientId')),
+  byClients: prepareSessionSummaryQuery(executor, {
+    where: isInList(sessions.clientId, sql.placeholder('clientIdsJson')),
   }),
   byInterval: prepareSessionSummaryQuery(executor, {
     where: overlapsInterval(sessions, intervalPlaceholders),
@@ -41,9 +41,9 @@ export async function findSessionSummary(
 
 export function listClientSessions(
   executor: QueryExecutor,
-  clientId: string,
+  clientIds: readonly string[],
 ): Promise<SessionSummary[]> {
-  return getPreparedQueries(executor).byClient.all({ clientId });
+  return getPreparedQueries(executor).byClients.all({ clientIdsJson: JSON.stringify(clientIds) });
 }
 
 /** Includes cancelled sessions. */

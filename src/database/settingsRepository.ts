@@ -1,8 +1,7 @@
-import { getTableColumns } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { Settings } from '../domain/settings';
 import type { QueryExecutor } from './database';
-import { buildUpsertAssignments } from './queryHelpers';
 import { settings } from './schema/deviceTables';
 
 export async function readSettings(executor: QueryExecutor): Promise<Partial<Settings>> {
@@ -20,7 +19,7 @@ export async function writeSettings(
       .values({ key, value: JSON.stringify(value) })
       .onConflictDoUpdate({
         target: settings.key,
-        set: buildUpsertAssignments(getTableColumns(settings)),
+        set: { value: sql`excluded.value` },
       });
   }
 }

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import DataLoader from 'dataloader';
 import { useMemo } from 'react';
 
 import {
@@ -7,11 +8,18 @@ import {
   listHiddenClientIds,
 } from '../database/clientRepository';
 import { listClientSessions } from '../database/sessionRepository';
+import { memoizeByReference } from '../domain/memoize';
 import { buildDirectory, type DirectoryEntry } from '../domain/nameDirectory';
 import type { Client } from '../domain/records';
 import type { SessionSummary } from '../domain/session';
+import type { ServiceContext } from '../services/serviceContext';
 import { useLocale } from '../store/environmentStore';
-import { SNAPSHOT_OPTIONS, useDatabaseQuery, type QueryState } from './useServiceQuery';
+import {
+  SNAPSHOT_OPTIONS,
+  useDatabaseQuery,
+  useServiceQuery,
+  type QueryState,
+} from './useServiceQuery';
 
 /** Uses two queries, so that a session change does not reload and sort every client. */
 export function useClientDirectory(): QueryState<DirectoryEntry[]> {
@@ -51,8 +59,20 @@ export function useClientSnapshot(clientId: string | undefined): UseQueryResult<
   );
 }
 
+/** Combines the requests of the rows that mount together into one query and one render. */
+const getSessionsLoader = memoizeByReference(
+  ({ database }: ServiceContext) =>
+    new DataLoader<string, SessionSummary[]>(
+      async (clientIds) => {
+        const sessions = await database.read((executor) => listClientSessions(executor, clientIds));
+        return clientIds.map((id) => sessions.filter(({ clientId }) => clientId === id));
+      },
+      { cache: false },
+    ),
+);
+
 export function useClientSessions(clientId: string): UseQueryResult<SessionSummary[]> {
-  return useDatabaseQuery(['clientSessions', clientId], (executor) =>
-    listClientSessions(executor, clientId),
+  return useServiceQuery(['clientSessions', clientId], (services) =>
+    getSessionsLoader(services).load(clientId),
   );
 }

@@ -44,6 +44,10 @@ const MODAL_OPTIONS: NativeStackNavigationOptions =
     ? { presentation: 'modal' }
     : { presentation: 'transparentModal', animation: 'fade_from_bottom' };
 
+/** The list below a detail must stay laid out: FlashList renders every row when they measure 0. */
+const DETAIL_OPTIONS: NativeStackNavigationOptions =
+  Platform.OS === 'ios' ? {} : { presentation: 'transparentModal', animation: 'slide_from_right' };
+
 export function RootNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
@@ -57,7 +61,7 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Detail" component={DetailScreen} />
+        <Stack.Screen name="Detail" component={DetailScreen} options={DETAIL_OPTIONS} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
           <Stack.Screen name="YearOverview" component={YearOverviewScreen} />
           <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />

@@ -29,7 +29,7 @@ export function saveClient(
 /** Deletes nothing and returns `false` while the client has sessions. */
 export function deleteClient(context: ServiceContext, clientId: string): Promise<boolean> {
   return commitChanges(context, async (writer) => {
-    const sessions = await listClientSessions(writer.executor, clientId);
+    const sessions = await listClientSessions(writer.executor, [clientId]);
     if (sessions.length > 0) return false;
     await writer.updateRecord('client', clientId, { deleted: true });
     return true;

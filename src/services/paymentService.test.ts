@@ -46,7 +46,7 @@ test("the header total equals the sum of its rows and the sum of all clients' to
       );
       const sessionsByClient = await Promise.all(
         clientIds.map((id) =>
-          context.database.read((executor) => listClientSessions(executor, id)),
+          context.database.read((executor) => listClientSessions(executor, [id])),
         ),
       );
       const { outstandingAmount } = await loadPaymentTotals(context);

@@ -24,6 +24,7 @@ CREATE TABLE clients (${METADATA_COLUMNS},
   secondary_contact TEXT,
   search_text TEXT NOT NULL
 );
+CREATE INDEX clients_by_search_text ON clients (search_text, name, id);
 CREATE INDEX deleted_clients ON clients (id) WHERE deleted = 1;
 
 CREATE TABLE session_types (${METADATA_COLUMNS},
@@ -49,7 +50,8 @@ CREATE TABLE sessions (${METADATA_COLUMNS},
   search_text TEXT NOT NULL,
   received_amount INTEGER NOT NULL DEFAULT 0
 );
-CREATE INDEX sessions_by_start ON sessions (start, id, duration_min, status) WHERE deleted = 0;
+CREATE INDEX sessions_by_start
+  ON sessions (start, id, duration_min, status, client_id, type_id, search_text) WHERE deleted = 0;
 CREATE INDEX sessions_by_client ON sessions (client_id, start) WHERE deleted = 0;
 CREATE INDEX sessions_with_balance
   ON sessions (start + duration_min * 60000, id, total_price, received_amount)
