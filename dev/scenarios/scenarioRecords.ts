@@ -53,10 +53,17 @@ export function buildAdditionalTypes(
   const typeNames = new Set(sessions.flatMap(({ typeName }) => typeName ?? []));
   existingTypes.forEach(({ name }) => typeNames.delete(name));
   return [...typeNames].map((name, index) => {
-    const sortOrder = existingTypes.length + index;
-    const { colorHex } = palette[sortOrder % palette.length] ?? palette[0];
-    const metadata = buildMetadata({}, `type-${sortOrder + 1}`, now);
-    return { ...metadata, name, colorHex, sortOrder, defaultDurationMin: 60 };
+    const position = existingTypes.length + index;
+    const { colorHex } = palette[position % palette.length] ?? palette[0];
+    const metadata = buildMetadata({}, `type-${position + 1}`, now);
+    return {
+      ...metadata,
+      name,
+      colorHex,
+      sortOrder: position * 1024,
+      defaultDurationMin: 60,
+      replacementTypeId: null,
+    };
   });
 }
 

@@ -5,7 +5,7 @@ import type { Amount, DateKey, Payment } from '../domain/records';
 import type { QueryExecutor } from './database';
 import { isNotDeleted } from './queryHelpers';
 import { clients, payments, sessions, sessionTypes } from './schema/recordTables';
-import { sessionLabelColumns } from './sessionSummaryQuery';
+import { effectiveTypeId, sessionLabelColumns } from './sessionSummaryQuery';
 
 /** The half-open range `[start, end)`. */
 export interface DateRange {
@@ -65,7 +65,7 @@ export function listIncomeEntries(
     .from(payments)
     .innerJoin(sessions, eq(sessions.id, payments.sessionId))
     .leftJoin(clients, eq(clients.id, sessions.clientId))
-    .leftJoin(sessionTypes, eq(sessionTypes.id, sessions.typeId))
+    .leftJoin(sessionTypes, eq(sessionTypes.id, effectiveTypeId))
     .where(isIncomeInRange(range))
     .orderBy(asc(payments.paidOn), asc(payments.createdAt))
     .all();

@@ -12,7 +12,7 @@ import { buildEndExpression, isNotCancelled } from './conflictCondition';
 import type { QueryExecutor } from './database';
 import { isNotDeleted } from './queryHelpers';
 import { clients, sessions, sessionTypes } from './schema/recordTables';
-import { prepareSessionSummaryQuery } from './sessionSummaryQuery';
+import { effectiveTypeId, prepareSessionSummaryQuery } from './sessionSummaryQuery';
 
 export const SESSION_PAGE_SIZE = 40;
 
@@ -63,7 +63,7 @@ function containsTerm(term: string): SQL {
   return sql`(instr(${sessions.searchText}, ${term})
     OR ${sessions.clientId} IN (SELECT id FROM ${clients} WHERE instr(search_text, ${term}))
     OR (${sessions.searchText} = ''
-      AND ${sessions.typeId} IN (SELECT id FROM ${sessionTypes} WHERE instr(search_text, ${term}))))`;
+      AND ${effectiveTypeId} IN (SELECT id FROM ${sessionTypes} WHERE instr(search_text, ${term}))))`;
 }
 
 /** Returns the page that follows `previousSession`, or the first page when that is `null`. */

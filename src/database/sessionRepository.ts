@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, lte, ne, sql } from 'drizzle-orm';
+import { and, asc, count, eq, gt, lte, ne, sql } from 'drizzle-orm';
 
 import type { ColoredInterval } from '../domain/calendarYear';
 import { memoizeByReference } from '../domain/memoize';
@@ -9,7 +9,11 @@ import { buildEndExpression, conflictsWithInterval, overlapsInterval } from './c
 import type { QueryExecutor } from './database';
 import { isInList, isNotDeleted } from './queryHelpers';
 import { sessions, sessionTypes } from './schema/recordTables';
-import { prepareSessionSummaryQuery, sessionLabelColumns } from './sessionSummaryQuery';
+import {
+  effectiveTypeId,
+  prepareSessionSummaryQuery,
+  sessionLabelColumns,
+} from './sessionSummaryQuery';
 
 const intervalPlaceholders = { start: sql.placeholder('start'), end: sql.placeholder('end') };
 
@@ -72,21 +76,21 @@ export function listBookedIntervals(
   return executor
     .select({ start: sessions.start, end: buildEndExpression(sessions), typeColor })
     .from(sessions)
-    .leftJoin(sessionTypes, eq(sessionTypes.id, sessions.typeId))
+    .leftJoin(sessionTypes, eq(sessionTypes.id, effectiveTypeId))
     .where(conflictsWithInterval(sessions, interval))
     .orderBy(asc(sessions.start))
     .all();
 }
 
-export async function listSessionIdsOfType(
+export async function countSessionsOfType(
   executor: QueryExecutor,
   typeId: string,
-): Promise<string[]> {
-  const rows = await executor
-    .select({ id: sessions.id })
+): Promise<number> {
+  const [row] = await executor
+    .select({ sessionCount: count() })
     .from(sessions)
-    .where(and(isNotDeleted(sessions), eq(sessions.typeId, typeId)));
-  return rows.map(({ id }) => id);
+    .where(and(isNotDeleted(sessions), eq(effectiveTypeId, typeId)));
+  return row?.sessionCount ?? 0;
 }
 
 /** Returns scheduled sessions that have reminders and start in `(after, until]`. */

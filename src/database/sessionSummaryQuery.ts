@@ -11,13 +11,18 @@ import { clients, sessions, sessionTypes } from './schema/recordTables';
 const otherSessions = alias(sessions, 'other_sessions');
 const end = buildEndExpression(sessions);
 
+/** The session's type, or the type that replaced it on deletion. */
+export const effectiveTypeId = sql<string>`coalesce(
+  (SELECT replacement_type_id FROM ${sessionTypes} AS own_type WHERE own_type.id = ${sessions.typeId}),
+  ${sessions.typeId})`;
+
 const typeName = sql<string>`coalesce(${sessionTypes.name}, 'Session')`;
 
 /** The fallbacks label a session that sync has delivered before its client or its type. */
 export const sessionLabelColumns = {
   displayTitle: sql<string>`coalesce(nullif(${sessions.title}, ''), ${typeName})`,
   clientName: sql<string>`coalesce(${clients.name}, 'Client not synced yet')`,
-  typeId: sessions.typeId,
+  typeId: effectiveTypeId,
   typeName,
   typeColor: sql<string>`coalesce(${sessionTypes.colorHex}, ${colors.textSecondary})`,
 };
@@ -64,7 +69,7 @@ export function prepareSessionSummaryQuery(
     .select(sessionSummaryColumns)
     .from(sessions)
     .leftJoin(clients, eq(clients.id, sessions.clientId))
-    .leftJoin(sessionTypes, eq(sessionTypes.id, sessions.typeId))
+    .leftJoin(sessionTypes, eq(sessionTypes.id, effectiveTypeId))
     .where(and(isNotDeleted(sessions), where))
     .orderBy(...orderBy);
   return (limit === undefined ? query : query.limit(limit)).prepare();

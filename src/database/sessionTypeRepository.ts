@@ -1,4 +1,4 @@
-import { asc } from 'drizzle-orm';
+import { asc, eq } from 'drizzle-orm';
 
 import type { SessionType } from '../domain/records';
 import type { QueryExecutor } from './database';
@@ -12,4 +12,15 @@ export function listSessionTypes(executor: QueryExecutor): Promise<SessionType[]
     .where(isNotDeleted(sessionTypes))
     .orderBy(asc(sessionTypes.sortOrder), asc(sessionTypes.id))
     .all();
+}
+
+export async function listReplacedTypeIds(
+  executor: QueryExecutor,
+  replacementTypeId: string,
+): Promise<string[]> {
+  const rows = await executor
+    .select({ id: sessionTypes.id })
+    .from(sessionTypes)
+    .where(eq(sessionTypes.replacementTypeId, replacementTypeId));
+  return rows.map(({ id }) => id);
 }

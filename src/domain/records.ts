@@ -39,6 +39,8 @@ export interface SessionTypeFields {
   colorHex: string;
   sortOrder: number;
   defaultDurationMin: number;
+  /** On a tombstone: the type under which this type's sessions are shown. */
+  replacementTypeId: string | null;
 }
 
 export interface Reminder {

@@ -4,7 +4,7 @@ import type { SessionTypeFields } from './records';
 import { normalizeText } from './search';
 import { createTextSchema, TEXT_LIMITS } from './textSchemas';
 
-export type SessionTypeDraft = Omit<SessionTypeFields, 'sortOrder'>;
+export type SessionTypeDraft = Omit<SessionTypeFields, 'sortOrder' | 'replacementTypeId'>;
 
 export function createSessionTypeFormSchema(
   otherTypeNames: string[],

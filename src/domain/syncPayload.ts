@@ -51,6 +51,7 @@ const FIELD_SCHEMAS: { [Type in RecordType]: z.ZodType<FieldsByRecordType[Type]>
     colorHex: z.string().regex(/^#[0-9a-f]{6}$/i),
     sortOrder: z.int(),
     defaultDurationMin: durationSchema,
+    replacementTypeId: optionalTextSchema,
   }),
   client: z.object({
     name: z.string(),

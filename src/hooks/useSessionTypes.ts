@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { findRecords } from '../database/recordStorage';
-import { listSessionIdsOfType } from '../database/sessionRepository';
+import { countSessionsOfType } from '../database/sessionRepository';
 import { listSessionTypes } from '../database/sessionTypeRepository';
 import type { SessionType } from '../domain/records';
 import { useDatabaseQuery } from './useServiceQuery';
@@ -20,8 +20,7 @@ export function useSessionTypes(includedTypeId?: string): UseQueryResult<Session
 }
 
 export function useTypeSessionCount(typeId: string): number | undefined {
-  return useDatabaseQuery(
-    ['typeSessionCount', typeId],
-    async (executor) => (await listSessionIdsOfType(executor, typeId)).length,
+  return useDatabaseQuery(['typeSessionCount', typeId], (executor) =>
+    countSessionsOfType(executor, typeId),
   ).data;
 }

@@ -1,7 +1,7 @@
 import { findVisibleClient } from '../database/clientRepository';
 import type { QueryExecutor } from '../database/database';
 import { isEventLinkEnabled } from '../database/deviceEventRepository';
-import { readRecord } from '../database/recordStorage';
+import { findRecords, readRecord } from '../database/recordStorage';
 import { findScheduleConflicts } from '../database/sessionRepository';
 import { listSessionTypes } from '../database/sessionTypeRepository';
 import { toDateKey } from '../domain/dateKey';
@@ -23,6 +23,12 @@ export interface LoadedSessionDraft {
   original: Session | null;
   /** The conflicts that `original` already had on the schedule. */
   existingConflictIds: string[];
+}
+
+async function readSession(executor: QueryExecutor, sessionId: string): Promise<Session> {
+  const session = await readRecord(executor, 'session', sessionId);
+  const [type] = await findRecords(executor, 'sessionType', [session.typeId]);
+  return { ...session, typeId: type?.replacementTypeId ?? session.typeId };
 }
 
 async function readDraft(executor: QueryExecutor, session: Session): Promise<SessionDraft> {
@@ -64,7 +70,7 @@ export function loadSessionDraft(
       return { draft, original: null, existingConflictIds: [] };
     }
 
-    const session = await readRecord(executor, 'session', source.sessionId);
+    const session = await readSession(executor, source.sessionId);
     const interval = createInterval(session.start, session.durationMin);
     const draft = await readDraft(executor, session);
     if (source.mode === 'nextSlot') {

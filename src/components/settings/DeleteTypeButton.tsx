@@ -13,7 +13,7 @@ import { Footnote } from '../common/Footnote';
 interface DeleteTypeButtonProps {
   type: SessionType;
   otherTypes: SessionType[];
-  onDelete: (replacementTypeId: string) => void;
+  onDelete: (replacementTypeId: string | null) => void;
 }
 
 export function DeleteTypeButton({
@@ -23,8 +23,7 @@ export function DeleteTypeButton({
 }: DeleteTypeButtonProps): ReactElement | null {
   const sheet = useSheet();
   const sessionCount = useTypeSessionCount(type.id);
-  const [firstOtherType] = otherTypes;
-  if (!firstOtherType)
+  if (otherTypes.length === 0)
     return <Footnote>This is your only session type, so it can&apos;t be deleted.</Footnote>;
   if (sessionCount === undefined) return null;
 
@@ -37,7 +36,7 @@ export function DeleteTypeButton({
           title={`Delete ${type.name}?`}
           message="No sessions use this type."
           choices={[
-            { label: 'Delete', variant: 'danger', onPress: () => onDelete(firstOtherType.id) },
+            { label: 'Delete', variant: 'danger', onPress: () => onDelete(null) },
             { label: 'Keep type', variant: 'secondary' },
           ]}
         />

@@ -34,6 +34,7 @@ export const sessionTypes = sqliteTable('session_types', {
   colorHex: text('color_hex').notNull(),
   sortOrder: integer('sort_order').notNull(),
   defaultDurationMin: integer('default_duration_min').notNull(),
+  replacementTypeId: text('replacement_type_id'),
   searchText: text('search_text').notNull(),
 });
 

@@ -15,7 +15,7 @@ import { listSessionTypes } from '../../database/sessionTypeRepository';
 import { countPendingChanges } from '../../database/syncRepository';
 import { deleteClient, saveClient } from '../clientService';
 import { recordPayment } from '../paymentService';
-import { deleteSessionType } from '../sessionTypeService';
+import { deleteSessionType, moveSessionType } from '../sessionTypeService';
 import { adoptCurrentAccount, retryQuarantinedRecords } from './syncCycle';
 
 const START = '2027-06-12T10:00';
@@ -112,10 +112,32 @@ describe('related records', () => {
   });
 
   test('a deleted type still labels its sessions', async () => {
-    await deleteSessionType(phone.context, 'type-family', 'type-other');
+    await deleteSessionType(phone.context, 'type-family', null);
     const sessionId = await bookSession(tablet);
     await syncDevices(phone, tablet);
     expect((await getSummary(tablet.context, sessionId)).typeName).toBe('Family');
+  });
+
+  test("deleting a type on a stale device keeps another device's session edit", async () => {
+    const sessionId = await bookSession(phone);
+    await syncDevices(phone, tablet);
+    await updateRecord(phone.context, 'session', sessionId, { totalPrice: 2500 });
+    tablet.setNow('2027-06-10T10:00');
+    await deleteSessionType(tablet.context, 'type-family', 'type-other');
+    await syncDevices(phone, tablet, phone);
+    expect(await getSummary(phone.context, sessionId)).toMatchObject({
+      totalPrice: 2500,
+      typeName: 'Other',
+    });
+  });
+
+  test("moving a type on a stale device keeps another type's rename", async () => {
+    await updateRecord(phone.context, 'sessionType', 'type-wedding', { name: 'Elopement' });
+    tablet.setNow('2027-06-10T10:00');
+    await moveSessionType(tablet.context, 'type-family', -1);
+    await syncDevices(phone, tablet);
+    const types = await tablet.context.database.read(listSessionTypes);
+    expect(types.map(({ name }) => name)).toEqual(['Family', 'Elopement', 'Engagement', 'Other']);
   });
 
   test('a session that arrives before its client counts for conflicts', async () => {

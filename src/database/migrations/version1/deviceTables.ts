@@ -31,7 +31,10 @@ WHEN NEW.name <> OLD.name BEGIN
   ${INCREMENT_REVISION} IN (SELECT id FROM sessions WHERE client_id = NEW.id AND deleted = 0);
 END;
 CREATE TRIGGER revise_events_after_type_rename AFTER UPDATE ON session_types
-WHEN NEW.name <> OLD.name BEGIN
-  ${INCREMENT_REVISION} IN (SELECT id FROM sessions WHERE type_id = NEW.id AND title = '');
+WHEN NEW.name <> OLD.name OR NEW.replacement_type_id IS NOT OLD.replacement_type_id BEGIN
+  ${INCREMENT_REVISION} IN (
+    SELECT id FROM sessions WHERE title = ''
+    AND type_id IN (SELECT id FROM session_types WHERE NEW.id IN (id, replacement_type_id))
+  );
 END;
 `;

@@ -32,6 +32,7 @@ CREATE TABLE session_types (${METADATA_COLUMNS},
   color_hex TEXT NOT NULL,
   sort_order INTEGER NOT NULL,
   default_duration_min INTEGER NOT NULL,
+  replacement_type_id TEXT,
   search_text TEXT NOT NULL
 );
 

@@ -8,7 +8,7 @@ INSERT INTO session_types
    created_at, updated_at, change_id, deleted)
 VALUES
   ('type-wedding', 'Wedding', 'wedding', '#FF82B2', 0, 480, 0, 0, '', 0),
-  ('type-family', 'Family', 'family', '#52C7F2', 1, 60, 0, 0, '', 0),
-  ('type-engagement', 'Engagement', 'engagement', '#B39BFF', 2, 120, 0, 0, '', 0),
-  ('type-other', 'Other', 'other', '#C6D663', 3, 60, 0, 0, '', 0);
+  ('type-family', 'Family', 'family', '#52C7F2', 1024, 60, 0, 0, '', 0),
+  ('type-engagement', 'Engagement', 'engagement', '#B39BFF', 2048, 120, 0, 0, '', 0),
+  ('type-other', 'Other', 'other', '#C6D663', 3072, 60, 0, 0, '', 0);
 `;
