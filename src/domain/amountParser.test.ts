@@ -51,6 +51,7 @@ describe('parseAmount', () => {
     ['(50)', POINT, /negative/],
     ['50-', POINT, /negative/],
     ['1.5k', POINT, /digits/],
+    ['$350⁰⁰', POINT, /digits/],
     ['1e3', POINT, /digits/],
     ['50¢', POINT, /digits/],
     ['50%', POINT, /digits/],

@@ -23,8 +23,15 @@ describe('buildCallUrl', () => {
     ['*67 503 555 0142', 'tel:*675035550142'],
     ['#31#0612345678', 'tel:%2331%230612345678'],
     ['ask her mother', null],
+    ['503 555 0142 9am-5pm', 'tel:5035550142'],
+    ['5035550142 5035550143', 'tel:5035550142'],
+    ['(503) 555-0142 (9-5)', 'tel:5035550142'],
+    ['+44 20 7946 0958 / 456', 'tel:+442079460958'],
+    ['0044 (0)20 7946 0958', 'tel:00442079460958'],
+    ['555-0142 / 555-0199', 'tel:5550142'],
+    ['+49 33203/1234567', 'tel:+49332031234567'],
   ])('converts %j', (phone, url) => {
-    expect(buildCallUrl(phone)).toBe(url);
+    expect(buildCallUrl(phone, 'US')).toBe(url);
   });
 });
 
@@ -33,7 +40,7 @@ describe('buildMessageUrl', () => {
     ['ios', '&'],
     ['android', '?'],
   ])('on %s the body follows %s', (platform, separator) => {
-    expect(buildMessageUrl('503 555 0142 x12', platform, 'A & B: 50%?')).toBe(
+    expect(buildMessageUrl('503 555 0142 x12', 'US', platform, 'A & B: 50%?')).toBe(
       `sms:5035550142${separator}body=A%20%26%20B%3A%2050%25%3F`,
     );
   });

@@ -15,8 +15,8 @@ function encodeNumber(number: string): string {
 }
 
 /** Returns `null` when `phone` contains no number. A comma makes the dialler pause. */
-export function buildCallUrl(phone: string): string | null {
-  const dialString = parseDialString(phone);
+export function buildCallUrl(phone: string, regionCode: string | null): string | null {
+  const dialString = parseDialString(phone, regionCode);
   if (!dialString) return null;
   const { number, extension } = dialString;
   return `tel:${encodeNumber(number)}${extension ? `,${extension}` : ''}`;
@@ -25,10 +25,11 @@ export function buildCallUrl(phone: string): string | null {
 /** Returns `null` when `phone` contains no number. */
 export function buildMessageUrl(
   phone: string,
+  regionCode: string | null,
   platform: LinkPlatform,
   body?: string,
 ): string | null {
-  const dialString = parseDialString(phone);
+  const dialString = parseDialString(phone, regionCode);
   if (!dialString) return null;
   const separator = platform === 'android' ? '?' : '&';
   const query = body ? `${separator}body=${encodeText(body)}` : '';

@@ -5,10 +5,10 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js';
 
-const MIN_SUBSCRIBER_DIGITS = 7;
+export const MIN_SUBSCRIBER_DIGITS = 7;
 
 /** Returns `undefined` unless the whole of `text` is one phone number. */
-function parsePhone(text: string, regionCode: string | null): PhoneNumber | undefined {
+export function parsePhone(text: string, regionCode: string | null): PhoneNumber | undefined {
   const defaultCountry = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
   const visibleText = text.replace(/\p{Cf}/gu, '').trim();
   return parsePhoneNumberFromString(visibleText, { defaultCountry, extract: false });

@@ -7,6 +7,7 @@ import {
   buildMessageUrl,
   type MessageDraft,
 } from '../domain/externalLinks';
+import { useLocale } from '../store/environmentStore';
 import { useShowToast } from '../store/toastStore';
 import { useRunAction } from './useRunAction';
 
@@ -21,6 +22,7 @@ interface ExternalLinks {
 export function useExternalLinks(): ExternalLinks {
   const runAction = useRunAction();
   const showToast = useShowToast();
+  const { regionCode } = useLocale();
   const platform = Platform.OS === 'android' ? 'android' : 'ios';
 
   function openLink(buildUrl: () => string | null, failureMessage: string): void {
@@ -37,9 +39,12 @@ export function useExternalLinks(): ExternalLinks {
   }
 
   return {
-    callPhone: (phone) => openLink(() => buildCallUrl(phone), 'Calling not available'),
+    callPhone: (phone) => openLink(() => buildCallUrl(phone, regionCode), 'Calling not available'),
     sendMessage: (phone, draft) =>
-      openLink(() => buildMessageUrl(phone, platform, draft?.body), "Couldn't open Messages"),
+      openLink(
+        () => buildMessageUrl(phone, regionCode, platform, draft?.body),
+        "Couldn't open Messages",
+      ),
     sendEmail: (email, draft) =>
       openLink(() => buildEmailUrl(email, draft), "Couldn't open an e-mail app"),
     openMaps: (location) => openLink(() => buildMapsUrl(location, platform), "Couldn't open Maps"),
