@@ -50,7 +50,7 @@ export function createFakeCalendarAdapter(options: FakeOptions): FakeCalendarAda
       eventCount += 1;
       const id = event.id ?? `event-${eventCount}`;
       const defaults = { location: '', notes: '', url: null, isAllDay: false, isBusy: true };
-      fake.events.push({ ...defaults, calendarId: 'home', ...event, id });
+      fake.events.push({ ...defaults, calendarId: 'home', createdAt: eventCount, ...event, id });
       return id;
     },
     async listWritableCalendars() {

@@ -1,5 +1,7 @@
+import type { Timestamp } from './records';
 import type { SessionSummary } from './session';
 import { buildSessionLink } from './sessionLink';
+import { joinTexts } from './textFormat';
 import type { TimeInterval } from './timeInterval';
 
 /** The fields of a device calendar event that the app writes. */
@@ -13,6 +15,8 @@ export interface EventDetails extends TimeInterval {
 
 export interface DeviceEvent extends EventDetails {
   id: string;
+  /** 0 on Android, which does not record it. */
+  createdAt: Timestamp;
   isAllDay: boolean;
   isBusy: boolean;
 }
@@ -32,4 +36,9 @@ export function buildEventDetails(session: SessionSummary): EventDetails {
 export function matchesWrittenDetails(event: DeviceEvent, details: EventDetails): boolean {
   if (event.url !== null) return event.url === details.url;
   return event.notes.includes(details.notes) || event.title === details.title;
+}
+
+/** Replaces the client line in `eventNotes`, and keeps what the user typed in the calendar app. */
+export function mergeEventNotes(eventNotes: string, clientLine: string): string {
+  return joinTexts([clientLine, eventNotes.replace(/^Client: .*\n?/m, '').trim()], '\n');
 }

@@ -57,6 +57,19 @@ describe('with an event', () => {
     expect(device.calendar.events).toMatchObject([{ notes: 'Client: Maya Osei' }]);
   });
 
+  test('keeps notes that were typed in the calendar app', async () => {
+    device.calendar.events[0].notes += '\nGate code 4411';
+    await device.changeRecord('client', { name: 'Maya Osei' });
+    expect(device.calendar.events).toMatchObject([{ notes: 'Client: Maya Osei\nGate code 4411' }]);
+  });
+
+  test('removes a duplicate that another device created concurrently', async () => {
+    const [event] = device.calendar.events;
+    device.calendar.addEvent({ ...event, id: 'older', createdAt: 0 });
+    await device.saveSession({});
+    expect(device.calendar.events).toMatchObject([{ id: 'older' }]);
+  });
+
   test('removes it when the toggle is turned off', async () => {
     await device.saveSession({ addToDeviceCalendar: false });
     expect(device.calendar.events).toEqual([]);

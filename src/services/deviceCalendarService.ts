@@ -8,6 +8,7 @@ import { findSessionSummary } from '../database/sessionRepository';
 import {
   buildEventDetails,
   matchesWrittenDetails,
+  mergeEventNotes,
   type DeviceEvent,
   type EventDetails,
 } from '../domain/deviceEvent';
@@ -35,22 +36,27 @@ export function selectTargetCalendar(
   );
 }
 
-/** Looks up the stored id, then the session's URL: ids change, and another device may be first. */
-async function findExistingEvent(
+/**
+ * Looks up the stored id and the session's URL: ids change, and another device may have created
+ * an event too. The oldest event comes first, so that every device keeps the same one.
+ */
+async function listExistingEvents(
   calendar: CalendarAdapter,
   { deviceEventId, writtenDetails }: EventLink,
   expectedDetails: EventDetails | null,
-): Promise<DeviceEvent | null> {
+): Promise<DeviceEvent[]> {
+  const eventsById = new Map<string, DeviceEvent>();
   if (deviceEventId && writtenDetails) {
     const event = await calendar.findEvent(deviceEventId);
-    if (event && matchesWrittenDetails(event, writtenDetails)) return event;
+    if (event && matchesWrittenDetails(event, writtenDetails)) eventsById.set(event.id, event);
   }
   for (const details of [expectedDetails, writtenDetails]) {
     if (details === null) continue;
-    const event = (await calendar.listEvents(details)).find(({ url }) => url === details.url);
-    if (event) return event;
+    for (const event of await calendar.listEvents(details)) {
+      if (event.url === details.url) eventsById.set(event.id, event);
+    }
   }
-  return null;
+  return [...eventsById.values()].sort((first, second) => first.createdAt - second.createdAt);
 }
 
 async function createEvent(context: ServiceContext, details: EventDetails): Promise<string> {
@@ -73,14 +79,18 @@ async function writeEvent(context: ServiceContext, link: EventLink): Promise<Par
   if ((await calendar.getPermission()) !== 'granted') throw new CalendarError('permissionDenied');
 
   const details = needsEvent ? buildEventDetails(session) : null;
-  const event = await findExistingEvent(calendar, link, details);
+  const [event, ...duplicates] = await listExistingEvents(calendar, link, details);
+  for (const { id } of duplicates) await calendar.deleteEvent(id);
   if (details === null) {
     if (event) await calendar.deleteEvent(event.id);
     return { deviceEventId: null, writtenDetails: null, createIfMissing: true };
   }
   if (!event && !link.createIfMissing) return {};
 
-  if (event) await calendar.updateEvent(event.id, details);
+  if (event) {
+    const notes = mergeEventNotes(event.notes, details.notes);
+    await calendar.updateEvent(event.id, { ...details, notes });
+  }
   const deviceEventId = event?.id ?? (await createEvent(context, details));
   return { deviceEventId, writtenDetails: details, createIfMissing: false };
 }

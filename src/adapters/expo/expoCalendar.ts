@@ -30,6 +30,7 @@ function toDeviceEvent(event: Calendar.Event): DeviceEvent {
     location: event.location ?? '',
     notes: event.notes ?? '',
     url: event.url ?? null,
+    createdAt: new Date(event.creationDate ?? 0).getTime(),
     isAllDay: event.allDay,
     isBusy: isEventBusy(event),
   };
