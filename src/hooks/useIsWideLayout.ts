@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { layout } from '../theme/tokens';
 
-/** Whether the live window width selects two panes and centred dialogs. */
+/** Whether the live window fits two panes and centred dialogs. A phone in landscape does not. */
 export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= layout.twoPaneMinWidth;
+  const { width, height } = useWindowDimensions();
+  return width >= layout.twoPaneMinWidth && height >= layout.twoPaneMinHeight;
 }

@@ -9,8 +9,9 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
+import { RestoreConflictSheet } from '../components/schedule/RestoreConflictSheet';
 import { YearOverviewScreen } from '../screens/calendar/YearOverviewScreen';
 import { ClientEditorScreen } from '../screens/clients/ClientEditorScreen';
 import { ClientPickerScreen } from '../screens/clients/ClientPickerScreen';
@@ -59,7 +60,16 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ blur: () => Keyboard.dismiss() }}
+        screenLayout={({ children }) => (
+          <>
+            {children}
+            <RestoreConflictSheet />
+          </>
+        )}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Detail" component={DetailScreen} options={DETAIL_OPTIONS} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>

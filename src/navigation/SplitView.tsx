@@ -8,7 +8,8 @@ import { paneStore } from '../store/paneStore';
 import { DetailContent } from './DetailScreen';
 import type { TabName } from './routes';
 
-const NARROW_PANE_CLASS = 'w-[34%] min-w-[336px] max-w-[420px]';
+const LIST_PANE_CLASS = 'w-[48%] max-w-[400px]';
+const DAY_PANE_CLASS = 'w-[43%] min-w-[336px] max-w-[400px]';
 
 interface SplitViewProps {
   tabName: TabName;
@@ -27,11 +28,9 @@ export function SplitView({ tabName, defaultPane, children }: SplitViewProps): R
     <PaneContext value={isWideLayout ? tabName : null}>
       <SafeScreen>
         <View className="flex-1 flex-row">
-          <View className={isListNarrow ? NARROW_PANE_CLASS : 'flex-1'}>{children}</View>
+          <View className={isListNarrow ? LIST_PANE_CLASS : 'flex-1'}>{children}</View>
           {isWideLayout && (
-            <View
-              className={`border-l border-divider ${isListNarrow ? 'flex-1' : NARROW_PANE_CLASS}`}
-            >
+            <View className={`border-l border-divider ${isListNarrow ? 'flex-1' : DAY_PANE_CLASS}`}>
               {route ? <DetailContent route={route} /> : defaultPane}
             </View>
           )}

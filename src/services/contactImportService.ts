@@ -33,6 +33,8 @@ export interface ContactMatch {
   field: 'contactRef' | 'phone' | 'email';
   client: Client;
   contactFields: ClientFields;
+  /** Families share phones and e-mails, and Android reuses contact ids, so one alone is not proof. */
+  isCertain: boolean;
 }
 
 /** Falls back to phone and e-mail, because contact ids differ between devices. */
@@ -43,7 +45,9 @@ export async function findContactMatch(
   const matches = await findMatchingClients(context, contactFields);
   for (const field of ['contactRef', 'phone', 'email'] as const) {
     const client = matches[field];
-    if (client) return { field, client, contactFields };
+    if (!client) continue;
+    const sharesDetails = [matches.name, matches.phone, matches.email].includes(client);
+    return { field, client, contactFields, isCertain: field === 'contactRef' && sharesDetails };
   }
   return null;
 }

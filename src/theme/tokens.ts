@@ -54,6 +54,7 @@ export const layout = {
   gutter: 20,
   minTouchTarget: 44,
   twoPaneMinWidth: 700,
+  twoPaneMinHeight: 480,
   contentMaxWidth: 680,
   dialogMaxWidth: 560,
 } as const;

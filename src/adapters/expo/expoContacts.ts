@@ -11,7 +11,8 @@ import type { DeviceContact } from '../../domain/deviceContact';
 import type { ContactsAdapter } from '../contacts';
 import { createPermissionAdapter } from '../permission';
 
-const PAGE_SIZE = 1000;
+/** Android binds one SQL variable for each contact, and older versions allow only 999. */
+const PAGE_SIZE = 500;
 
 /** Notes are omitted because reading them needs an entitlement on iOS. */
 const CONTACT_FIELDS = [

@@ -6,6 +6,7 @@ import { toMonthKey } from '../../domain/calendarDays';
 import type { OverviewMonth } from '../../domain/calendarYear';
 import { parseDateKey } from '../../domain/dateKey';
 import { formatCount } from '../../domain/textFormat';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useFormatters, useToday } from '../../store/environmentStore';
 import { colors, fontFamilies } from '../../theme/tokens';
 import { Text } from '../common/Text';
@@ -24,6 +25,7 @@ interface MiniMonthProps {
 /** The days are one SVG, which scales with the width of the month's column. */
 export function MiniMonth({ month, onPress }: MiniMonthProps): ReactElement {
   const today = useToday();
+  const isWideLayout = useIsWideLayout();
   const { formatShortMonth, formatMonthAndYear } = useFormatters();
   const { monthKey, sessionCount, firstColumnIndex, days } = month;
   const monthStart = parseDateKey(monthKey);
@@ -31,7 +33,7 @@ export function MiniMonth({ month, onPress }: MiniMonthProps): ReactElement {
   return (
     <Touchable
       label={`${formatMonthAndYear(monthStart)}, ${formatCount(sessionCount, 'session')}`}
-      className="w-1/3 gap-1 px-1.5 pb-2"
+      className={`gap-1 px-1.5 ${isWideLayout ? 'w-1/4 py-5' : 'w-1/3 pb-2'}`}
       onPress={onPress}
     >
       <View className="flex-row items-baseline justify-between px-0.5">

@@ -13,7 +13,6 @@ interface ExistingClientSheetProps {
   onImport: (contactFields: ClientFields) => void;
 }
 
-/** A match on phone or e-mail alone can still be imported, because families share them. */
 export function ExistingClientSheet({
   controller,
   match,
@@ -44,7 +43,7 @@ export function ExistingClientSheet({
           variant: 'primary',
           onPress: () => onChooseClient(client.id),
         },
-        ...(wasImported ? [] : [importChoice]),
+        ...(match.isCertain ? [] : [importChoice]),
       ]}
     />
   );

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { toastStore, type Toast } from '../../store/toastStore';
@@ -61,14 +62,24 @@ function ToastCard({ id, message, tone = 'success', onUndo }: Toast): ReactEleme
   );
 }
 
-export function ToastHost(): ReactElement {
+export function ToastHost(): ReactElement | null {
   const toasts = toastStore.useSelector((state) => state.toasts);
   const insets = useSafeAreaInsets();
-  return (
+  const newestToast = toasts.at(-1);
+  if (!newestToast) return null;
+
+  const stack = (
     <View style={[styles.host, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
       {toasts.map((toast) => (
         <ToastCard key={toast.id} {...toast} />
       ))}
     </View>
+  );
+  if (Platform.OS !== 'ios') return stack;
+  // A page sheet covers the root view. An overlay covers whatever was presented before it mounted.
+  return (
+    <FullWindowOverlay key={newestToast.id} unstable_accessibilityContainerViewIsModal={false}>
+      {stack}
+    </FullWindowOverlay>
   );
 }

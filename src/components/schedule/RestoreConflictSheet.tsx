@@ -1,24 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Timestamp } from '../../domain/records';
+import { useRootNavigation } from '../../hooks/useDetailNavigation';
 import { useRestoreSession } from '../../hooks/useRestoreSession';
 import { useSheet } from '../../hooks/useSheet';
-import type { SessionDraftSource } from '../../services/sessionDraftService';
 import { restoreConflictStore, type BlockedRestore } from '../../store/restoreConflictStore';
 import { useShowToast } from '../../store/toastStore';
 import { ConflictSheet } from './ConflictSheet';
 
-interface RestoreConflictSheetProps {
-  blockedRestore: BlockedRestore;
-  onOpenEditor: (source: SessionDraftSource) => void;
-}
-
-/** The conflict warning for a session whose time was taken while it was cancelled or deleted. */
-export function RestoreConflictSheet({
-  blockedRestore,
-  onOpenEditor,
-}: RestoreConflictSheetProps): ReactElement {
-  const { session, action, conflicts } = blockedRestore;
+function BlockedRestoreSheet({ session, action, conflicts }: BlockedRestore): ReactElement {
+  const navigation = useRootNavigation();
   const sheet = useSheet(true);
   const store = restoreConflictStore.useStoreApi();
   const restoreSession = useRestoreSession();
@@ -30,7 +22,7 @@ export function RestoreConflictSheet({
 
   function openEditor(start?: Timestamp): void {
     clearBlockedRestore();
-    onOpenEditor({ mode: 'restore', sessionId: session.id, start });
+    navigation.push('SessionEditor', { source: { mode: 'restore', sessionId: session.id, start } });
   }
 
   return (
@@ -54,4 +46,14 @@ export function RestoreConflictSheet({
       }}
     />
   );
+}
+
+/**
+ * The conflict warning for a session whose time was taken while it was cancelled or deleted.
+ * Every screen mounts one, because iOS presents a sheet only from the topmost screen.
+ */
+export function RestoreConflictSheet(): ReactElement | null {
+  const isFocused = useIsFocused();
+  const blockedRestore = restoreConflictStore.useSelector((state) => state.blockedRestore);
+  return isFocused && blockedRestore ? <BlockedRestoreSheet {...blockedRestore} /> : null;
 }

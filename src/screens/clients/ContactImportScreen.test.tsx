@@ -70,3 +70,9 @@ test("importing from the Session Editor's picker selects the new client", async 
   await tap('Add session', /^Client,/, 'Import from contacts', /^Robin/, 'Save');
   expect(getControl('Client, Robin Vale')).toBeOnTheScreen();
 });
+
+test('an unrelated contact whose id was reused can be imported', async () => {
+  await openImport({ clients: [{ name: 'Ken Ito', contactRef: CONTACT.id }] });
+  await tap(/^Robin/, 'Import anyway');
+  expect(getControl('Name')).toHaveDisplayValue('Robin Vale');
+});

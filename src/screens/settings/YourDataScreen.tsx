@@ -41,7 +41,8 @@ export function YourDataScreen(): ReactElement {
       description="Your clients' details are yours. We never see them."
     >
       <Topic icon="phone-portrait" title="Kept on this device">
-        Clients, sessions and payments are stored here, so everything works without a signal.
+        Clients, sessions and payments are stored here, so everything works without a signal. They
+        are part of this device’s own backup, if you have one turned on.
       </Topic>
       {hasSync && (
         <Topic icon="cloud" title="Synced through your iCloud">
