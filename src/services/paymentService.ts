@@ -1,4 +1,5 @@
 import { listIncomeEntries, sumIncome } from '../database/paymentRepository';
+import { findRecords } from '../database/recordStorage';
 import { sumSessionsWithBalance } from '../database/sessionListRepository';
 import { shiftByMonths, toMonthKey } from '../domain/calendarDays';
 import { pickChangedFields } from '../domain/changedFields';
@@ -18,18 +19,23 @@ export interface SavePaymentRequest {
   draft: PaymentDraft;
 }
 
+/**
+ * A session that was deleted meanwhile would hide the payment, so it returns as cancelled: that
+ * keeps the income and takes no time on the schedule.
+ */
 export function recordPayment(
   context: ServiceContext,
   { sessionId, original, draft }: SavePaymentRequest,
 ): Promise<Payment> {
-  return commitChanges(context, (writer) =>
-    original
-      ? writer.updateRecord('payment', original.id, {
-          ...pickChangedFields(original, draft),
-          deleted: false,
-        })
-      : writer.createRecord('payment', { ...draft, sessionId }),
-  );
+  return commitChanges(context, async (writer) => {
+    const [session] = await findRecords(writer.executor, 'session', [sessionId]);
+    if (session?.deleted) {
+      await writer.updateRecord('session', sessionId, { deleted: false, status: 'cancelled' });
+    }
+    if (!original) return writer.createRecord('payment', { ...draft, sessionId });
+    const changes = { ...pickChangedFields(original, draft), deleted: false };
+    return writer.updateRecord('payment', original.id, changes);
+  });
 }
 
 export async function setPaymentDeleted(
