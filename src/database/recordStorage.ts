@@ -17,7 +17,10 @@ interface RecordStorage<Type extends RecordType> {
 export const STORAGE_BY_RECORD_TYPE: { [Type in RecordType]: RecordStorage<Type> } = {
   client: { table: clients, buildSearchText: buildClientSearchText },
   sessionType: { table: sessionTypes, buildSearchText: ({ name }) => normalizeText(name) },
-  session: { table: sessions, buildSearchText: ({ title }) => normalizeText(title) },
+  session: {
+    table: sessions,
+    buildSearchText: ({ title, location }) => normalizeText([title, location].join(' ')),
+  },
   payment: { table: payments },
 };
 

@@ -12,7 +12,7 @@ import { buildEndExpression, isNotCancelled } from './conflictCondition';
 import type { QueryExecutor } from './database';
 import { isNotDeleted } from './queryHelpers';
 import { clients, sessions, sessionTypes } from './schema/recordTables';
-import { effectiveTypeId, prepareSessionSummaryQuery } from './sessionSummaryQuery';
+import { prepareSessionSummaryQuery } from './sessionSummaryQuery';
 
 export const SESSION_PAGE_SIZE = 40;
 
@@ -58,12 +58,13 @@ function getListDefinition({ listName, now }: SessionListFilter): ListDefinition
   }
 }
 
-/** The type's name is searched only where it stands in for an empty title. */
+/** Searches the session's title and location, its client and its type. */
 function containsTerm(term: string): SQL {
   return sql`(instr(${sessions.searchText}, ${term})
     OR ${sessions.clientId} IN (SELECT id FROM ${clients} WHERE instr(search_text, ${term}))
-    OR (${sessions.searchText} = ''
-      AND ${effectiveTypeId} IN (SELECT id FROM ${sessionTypes} WHERE instr(search_text, ${term}))))`;
+    OR ${sessions.typeId} IN (
+      SELECT id FROM ${sessionTypes} WHERE coalesce(replacement_type_id, id)
+        IN (SELECT id FROM ${sessionTypes} WHERE instr(search_text, ${term}))))`;
 }
 
 /** Returns the page that follows `previousSession`, or the first page when that is `null`. */

@@ -19,6 +19,9 @@ function isMatch(query, client = LUCIA) {
 
 test.each([
   'alvarez lucia',
+  'alvarez,lucia',
+  'Alder-Court',
+  'lucia and sean',
   '  LUCÍA ',
   'Luci\u0301a',
   "o'brien",

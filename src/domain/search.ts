@@ -16,6 +16,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const PUNCTUATION_PATTERN = /[\p{P}\p{Cf}+`´ʼʻ]/gu;
+/** Includes `and`, because a couple's names are as often stored with `&`. */
+const WORD_SEPARATOR_PATTERN = /[\p{Pd}.,;/&+]|\sand\s/giu;
 const TRUNK_PREFIX_PATTERN = /^0(?=\d{4}|\d+ \d)/;
 
 /** Removes case, accents and punctuation, and collapses whitespace. */
@@ -37,7 +39,8 @@ export function normalizeText(text: string): string {
 export function parseSearchTerms(query: string, regionCode: string | null): string[] {
   const nationalNumber = parseNationalNumber(query, regionCode);
   if (nationalNumber !== null) return [nationalNumber];
-  return normalizeText(query).replace(TRUNK_PREFIX_PATTERN, '').split(' ').filter(Boolean);
+  const words = normalizeText(query.replace(WORD_SEPARATOR_PATTERN, ' '));
+  return words.replace(TRUNK_PREFIX_PATTERN, '').split(' ').filter(Boolean);
 }
 
 /** `searchText` must already be normalised with `normalizeText`. */
