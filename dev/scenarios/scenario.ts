@@ -30,7 +30,7 @@ export interface ScenarioSession
 export interface ScenarioPayment extends ScenarioMetadata, Partial<PaymentFields> {}
 
 export interface ScenarioReminder extends Partial<Reminder> {
-  sessionId: string;
+  sessionId?: string;
 }
 
 export interface ScenarioContact {

@@ -10,7 +10,7 @@ import type {
 } from '../../src/domain/records';
 import type { Settings } from '../../src/domain/settings';
 import { palette } from '../../src/theme/tokens';
-import type { Scenario, ScenarioMetadata } from './scenario';
+import type { Scenario, ScenarioClient, ScenarioMetadata } from './scenario';
 
 const DEFAULT_TYPE_ID = 'type-family';
 
@@ -29,7 +29,9 @@ function buildMetadata(
   };
 }
 
-export function buildClients({ clients = [] }: Scenario, now: Timestamp): Client[] {
+/** A scenario with sessions and without `clients` gets one client for them. */
+export function buildClients(scenario: Scenario, now: Timestamp): Client[] {
+  const clients: ScenarioClient[] = scenario.clients ?? (scenario.sessions?.length ? [{}] : []);
   return clients.map((client, index) => ({
     ...buildMetadata(client, `client-${index + 1}`, now),
     name: client.name ?? `Client ${index + 1}`,
@@ -67,9 +69,11 @@ export function buildAdditionalTypes(
   });
 }
 
-function groupRemindersBySession({ reminders = [] }: Scenario): Map<string, Reminder[]> {
+function groupRemindersBySession({ reminders = [], sessions }: Scenario): Map<string, Reminder[]> {
   const remindersBySession = new Map<string, Reminder[]>();
-  for (const { sessionId, daysBefore = 0, hoursBefore = 0 } of reminders) {
+  for (const reminder of reminders) {
+    const { sessionId = sessions?.[0]?.id ?? 'session-1', hoursBefore = 0 } = reminder;
+    const { daysBefore = hoursBefore === 0 ? 1 : 0 } = reminder;
     const previousReminders = remindersBySession.get(sessionId) ?? [];
     remindersBySession.set(sessionId, [...previousReminders, { daysBefore, hoursBefore }]);
   }

@@ -2,7 +2,7 @@ import { getPhoneComparisonKey } from './phoneNumber';
 import type { Client } from './records';
 import { normalizeText } from './search';
 
-export const MATCH_FIELDS = ['contactRef', 'phone', 'email', 'name'] as const;
+const MATCH_FIELDS = ['contactRef', 'phone', 'email', 'name'] as const;
 export type MatchField = (typeof MATCH_FIELDS)[number];
 
 export type MatchCriteria = Partial<Record<MatchField, string | null>>;

@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { isSameDay } from 'date-fns/isSameDay';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
+import { subMinutes } from 'date-fns/subMinutes';
 import { z } from 'zod';
 
 import { createAmountSchema, formatAmountInput, type AmountNotation } from './amountParser';
@@ -82,5 +83,5 @@ export function getDefaultStart(dateKey: DateKey, now: Timestamp): Timestamp {
   const defaultStart = setHours(parseDateKey(dateKey), DEFAULT_START_HOUR).getTime();
   if (!isSameDay(defaultStart, now) || defaultStart > now) return defaultStart;
   const nextHour = startOfHour(addHours(now, 1));
-  return (isSameDay(nextHour, now) ? nextHour : startOfHour(now)).getTime();
+  return (isSameDay(nextHour, now) ? nextHour : subMinutes(nextHour, 1)).getTime();
 }

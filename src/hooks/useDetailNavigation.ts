@@ -45,6 +45,13 @@ export function useIsSelectedInPane(id: string): boolean {
   return paneStore.useSelector((panes) => tabName !== null && panes[tabName][0]?.id === id);
 }
 
+/** Cuts the stack at the first detail of the same kind, so that the list highlights `route`. */
+function addToPaneStack(stack: DetailRoute[], route: DetailRoute): DetailRoute[] {
+  if (stack.at(-1)?.id === route.id) return stack;
+  const replacedIndex = stack.findIndex(({ kind }) => kind === route.kind);
+  return [...(replacedIndex === -1 ? stack : stack.slice(0, replacedIndex)), route];
+}
+
 /**
  * For a modal screen: returns a function that closes the topmost modals and shows `route`, in
  * place of the detail below them if that is of the same kind.
@@ -63,8 +70,7 @@ export function useCloseToDetail(): (route: DetailRoute) => void {
     if (isWideLayout && baseIndex === 0) {
       const { activeTab } = splitRootState(state);
       const stack = panes.getState()[activeTab];
-      const keptStack = stack.at(-1)?.kind === route.kind ? stack.slice(0, -1) : stack;
-      panes.setState({ [activeTab]: [...keptStack, route] });
+      panes.setState({ [activeTab]: addToPaneStack(stack, route) });
       navigation.popToTop();
     } else if ('kind' in baseParams && baseParams.kind === route.kind) {
       navigation.popTo('Detail', route);

@@ -1,7 +1,8 @@
 import { shiftByMonths, toMonthKey } from '../domain/calendarDays';
-import { toDateKey } from '../domain/dateKey';
 import type { DateKey } from '../domain/records';
 import { createScopedStore } from './createScopedStore';
+import { environmentStore } from './environmentStore';
+import { paneStore } from './paneStore';
 
 interface CalendarActions {
   selectDate: (dateKey: DateKey) => void;
@@ -16,21 +17,30 @@ interface CalendarState {
   actions: CalendarActions;
 }
 
-export const calendarStore = createScopedStore<CalendarState>(({ clock }, setState) => {
-  function preferToday(dateKey: DateKey): DateKey {
-    const today = toDateKey(clock.getNow());
-    return toMonthKey(dateKey) === toMonthKey(today) ? today : dateKey;
+export const calendarStore = createScopedStore<CalendarState>((services, setState, getState) => {
+  const environment = environmentStore.getStore(services);
+
+  function selectDate(selectedDate: DateKey): void {
+    setState({ selectedDate });
+    paneStore.getStore(services).setState({ Calendar: [] });
   }
 
+  function showMonthOf(dateKey: DateKey): void {
+    const { today } = environment.getState();
+    selectDate(toMonthKey(dateKey) === toMonthKey(today) ? today : dateKey);
+  }
+
+  // A selection of today stays on today when the date changes.
+  environment.subscribe(({ today }, previous) => {
+    if (getState().selectedDate === previous.today) setState({ selectedDate: today });
+  });
+
   return {
-    selectedDate: toDateKey(clock.getNow()),
+    selectedDate: environment.getState().today,
     actions: {
-      selectDate: (selectedDate) => setState({ selectedDate }),
-      showMonthOf: (dateKey) => setState({ selectedDate: preferToday(dateKey) }),
-      shiftMonth: (monthCount) =>
-        setState(({ selectedDate }) => ({
-          selectedDate: preferToday(shiftByMonths(selectedDate, monthCount)),
-        })),
+      selectDate,
+      showMonthOf,
+      shiftMonth: (monthCount) => showMonthOf(shiftByMonths(getState().selectedDate, monthCount)),
     },
   };
 });

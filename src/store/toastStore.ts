@@ -1,6 +1,6 @@
 import { createScopedStore } from './createScopedStore';
 
-const MAX_VISIBLE_TOASTS = 2;
+const MAX_VISIBLE_TOASTS = 3;
 
 export interface ToastContent {
   message: string;
@@ -14,15 +14,20 @@ export interface Toast extends ToastContent {
 
 interface ToastState {
   toasts: Toast[];
+  /** Set while an editor is focused. Toasts then wait, instead of covering its fields. */
+  isSuspended: boolean;
   showToast: (content: ToastContent) => void;
   dismissToast: (id: string) => void;
 }
 
 export const toastStore = createScopedStore<ToastState>(({ generateId }, setState) => ({
   toasts: [],
+  isSuspended: false,
   showToast: (content) =>
     setState(({ toasts }) => {
-      const otherToasts = toasts.filter(({ message }) => message !== content.message);
+      const otherToasts = toasts.filter(
+        ({ message, onUndo }) => onUndo || message !== content.message,
+      );
       return {
         toasts: [...otherToasts, { ...content, id: generateId() }].slice(-MAX_VISIBLE_TOASTS),
       };

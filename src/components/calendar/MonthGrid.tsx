@@ -8,7 +8,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { parseDateKey } from '../../domain/dateKey';
 import { useCalendarActions } from '../../store/calendarStore';
 import { useFormatters, useLocale, useToday } from '../../store/environmentStore';
-import { paneStore } from '../../store/paneStore';
 import { SlideIn } from '../common/SlideIn';
 import { Text } from '../common/Text';
 import { DayCell } from './DayCell';
@@ -54,7 +53,6 @@ export const MonthGrid = memo(function MonthGrid({
 }: MonthGridState): ReactElement {
   const { firstWeekday } = useLocale();
   const { selectDate, shiftMonth } = useCalendarActions();
-  const panes = paneStore.useStoreApi();
   const gridState = useMemo(
     () => ({ month, highlightedTypeId, tallCellHeight }),
     [month, highlightedTypeId, tallCellHeight],
@@ -67,11 +65,8 @@ export const MonthGrid = memo(function MonthGrid({
   }
 
   const handleDayPress = useCallback(
-    ({ dateString }: DateData) => {
-      selectDate(dateString);
-      panes.setState({ Calendar: [] });
-    },
-    [selectDate, panes],
+    ({ dateString }: DateData) => selectDate(dateString),
+    [selectDate],
   );
 
   const swipe = Gesture.Pan()

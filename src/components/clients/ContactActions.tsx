@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatPhone } from '../../domain/phoneNumber';
 import { listRecipients, type Recipient } from '../../domain/recipients';
 import type { Client } from '../../domain/records';
+import { useRootNavigation } from '../../hooks/useDetailNavigation';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useSheet } from '../../hooks/useSheet';
@@ -11,6 +12,7 @@ import { useLocale } from '../../store/environmentStore';
 import { ActionSheet } from '../common/ActionSheet';
 import { Footnote } from '../common/Footnote';
 import { Icon, type IconName } from '../common/Icon';
+import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Avatar } from './Avatar';
@@ -88,6 +90,7 @@ export function ContactActions({
   location,
   hasEmailAction,
 }: ContactActionsProps): ReactElement {
+  const navigation = useRootNavigation();
   const { callPhone, sendMessage, sendEmail, openMaps } = useExternalLinks();
   const { data: hasTelephony = true } = useServiceQuery(
     ['telephony'],
@@ -125,7 +128,16 @@ export function ContactActions({
           <ActionTile label="Open in Maps" icon="navigate" onPress={() => openMaps(location)} />
         ) : null}
       </View>
-      {!hasPhone && <Footnote>No phone number. Add one to call or message.</Footnote>}
+      {client && !hasPhone && (
+        <Notice
+          tone="textMuted"
+          title="No phone number to call or message."
+          action={{
+            label: 'Add one',
+            onPress: () => navigation.navigate('ClientEditor', { clientId: client.id }),
+          }}
+        />
+      )}
       {hasPhone && !hasTelephony && <Footnote>Calling not available</Footnote>}
     </View>
   );

@@ -47,7 +47,7 @@ export function Chip({
       }}
     >
       <View
-        className={`flex-row items-center justify-center gap-1.5 rounded-full border py-1.5 ${isNarrow ? 'px-1.5' : 'px-2.5'}`}
+        className={`flex-row items-center justify-center rounded-full border py-1.5 ${isNarrow ? 'gap-1 px-1' : 'gap-1.5 px-2.5'}`}
         style={style}
       >
         {color ? <ColorDot color={color} /> : null}

@@ -44,7 +44,7 @@ function ToastCard({ id, message, tone = 'success', onUndo }: Toast): ReactEleme
         className="flex-row items-center rounded-card border border-border bg-surfaceRaised pl-4 pr-1"
       >
         <Icon name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'} tone={tone} />
-        <Text variant="small" weight="medium" className="flex-1 px-3 py-3.5">
+        <Text variant="small" weight="medium" numberOfLines={4} className="mx-3 my-3.5 flex-1">
           {message}
         </Text>
         {onUndo && (
@@ -64,9 +64,10 @@ function ToastCard({ id, message, tone = 'success', onUndo }: Toast): ReactEleme
 
 export function ToastHost(): ReactElement | null {
   const toasts = toastStore.useSelector((state) => state.toasts);
+  const isSuspended = toastStore.useSelector((state) => state.isSuspended);
   const insets = useSafeAreaInsets();
   const newestToast = toasts.at(-1);
-  if (!newestToast) return null;
+  if (!newestToast || isSuspended) return null;
 
   const stack = (
     <View style={[styles.host, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>

@@ -1,11 +1,12 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useFocusEffect, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView } from 'react-native';
 
 import { useRootNavigation } from '../../hooks/useDetailNavigation';
 import type { QueryState } from '../../hooks/useServiceQuery';
 import { useSheet } from '../../hooks/useSheet';
 import type { Submission } from '../../hooks/useSubmission';
+import { toastStore } from '../../store/toastStore';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Notice } from '../common/Notice';
@@ -35,6 +36,14 @@ export function EditorLayout({
   const navigation = useRootNavigation();
   const discardSheet = useSheet();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  const toasts = toastStore.useStoreApi();
+  useFocusEffect(
+    useCallback(() => {
+      toasts.setState({ isSuspended: true });
+      return () => toasts.setState({ isSuspended: false });
+    }, [toasts]),
+  );
 
   usePreventRemove(isDirty && submission.status !== 'saved', ({ data }) => {
     setBlockedAction(data.action);

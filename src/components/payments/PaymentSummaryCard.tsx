@@ -58,6 +58,17 @@ export function PaymentSummaryCard({ session, client }: PaymentSummaryCardProps)
           className="grow"
           onPress={() => navigation.navigate('PaymentEditor', { sessionId: session.id })}
         />
+        {totalPrice === 0 && (
+          <Button
+            label="Set a price"
+            variant="secondary"
+            shape="compact"
+            className="grow"
+            onPress={() =>
+              navigation.push('SessionEditor', { source: { mode: 'edit', sessionId: session.id } })
+            }
+          />
+        )}
         {outstandingAmount > 0 && (
           <RequestBalanceButton session={session} client={client} amountText={outstandingText} />
         )}

@@ -5,6 +5,7 @@ import { formatPhone } from '../../domain/phoneNumber';
 import { listRecipients } from '../../domain/recipients';
 import type { Client } from '../../domain/records';
 import type { SessionSummary } from '../../domain/session';
+import { joinTexts } from '../../domain/textFormat';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { useSheet } from '../../hooks/useSheet';
@@ -31,7 +32,7 @@ export function RequestBalanceButton({
 
   const draft: MessageDraft = {
     subject: `Balance for ${session.displayTitle}`,
-    body: `Hello! The balance for your photo session (${session.displayTitle}, ${formatLongDate(session.start)}) is ${amountText}. Thank you!`,
+    body: `${joinTexts(['Hello', client?.name], ' ')}! The balance for your photo session (${session.displayTitle}, ${formatLongDate(session.start)}) is ${amountText}. Thank you!`,
   };
   const messageItems = listRecipients(client, 'phone').map(({ name, address }): MenuItem => ({
     title: `Message ${name}`,

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Timestamp } from '../../domain/records';
+import { describeSession } from '../../domain/session';
 import { useRootNavigation } from '../../hooks/useDetailNavigation';
 import { useRestoreSession } from '../../hooks/useRestoreSession';
 import { useSheet } from '../../hooks/useSheet';
@@ -41,7 +42,10 @@ function BlockedRestoreSheet({ session, action, conflicts }: BlockedRestore): Re
         clearBlockedRestore();
         // A deleted session has no screen, so the toast is the only way back to it.
         if (action === 'undoDelete') {
-          showToast({ message: 'Session deleted', onUndo: () => restoreSession(session, action) });
+          showToast({
+            message: `Deleted ${describeSession(session)}`,
+            onUndo: () => restoreSession(session, action),
+          });
         }
       }}
     />

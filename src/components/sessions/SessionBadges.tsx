@@ -17,6 +17,8 @@ const PAYMENT_BADGES: Record<PaymentState, PillProps> = {
 
 export const CONFLICT_BADGE: PillProps = { label: 'Clash', color: colors.danger, icon: 'warning' };
 
+export const COMPLETED_BADGE: PillProps = { label: 'Completed', color: colors.success };
+
 export function getTypeBadge({ typeName, typeColor }: SessionSummary): PillProps {
   return { label: typeName, color: typeColor };
 }

@@ -9,7 +9,7 @@ import { useFormatters, useNow } from '../../store/environmentStore';
 import { colors } from '../../theme/tokens';
 import type { PillProps } from '../common/Pill';
 import { Text } from '../common/Text';
-import { CONFLICT_BADGE, getTypeBadge, SessionBadges } from './SessionBadges';
+import { COMPLETED_BADGE, CONFLICT_BADGE, getTypeBadge, SessionBadges } from './SessionBadges';
 
 const LONG_TITLE_LENGTH = 36;
 
@@ -18,7 +18,7 @@ function getStatusBadge(session: SessionSummary, now: Timestamp): PillProps {
     case 'cancelled':
       return { label: 'Cancelled', color: colors.danger };
     case 'completed':
-      return { label: 'Completed', color: colors.success };
+      return COMPLETED_BADGE;
     case 'scheduled':
       return session.start <= now
         ? { label: 'On now', color: colors.accent }

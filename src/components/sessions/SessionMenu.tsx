@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { SessionSummary } from '../../domain/session';
+import { describeSession, type SessionSummary } from '../../domain/session';
 import { formatCount, joinTexts } from '../../domain/textFormat';
 import { useDetailNavigation } from '../../hooks/useDetailNavigation';
 import { useRestoreSession } from '../../hooks/useRestoreSession';
@@ -47,7 +47,7 @@ export function SessionMenu({ session, paymentCount }: SessionMenuProps): ReactE
       await deleteSession(services, session.id);
       closeDetail();
       showToast({
-        message: 'Session deleted',
+        message: `Deleted ${describeSession(session)}`,
         onUndo: () => restoreSession(session, 'undoDelete'),
       });
     });

@@ -9,7 +9,13 @@ import { colors } from '../../theme/tokens';
 import { SELECTED_ROW_STYLE } from '../common/Row';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { CONFLICT_BADGE, getPaymentBadge, getTypeBadge, SessionBadges } from './SessionBadges';
+import {
+  COMPLETED_BADGE,
+  CONFLICT_BADGE,
+  getPaymentBadge,
+  getTypeBadge,
+  SessionBadges,
+} from './SessionBadges';
 
 const ROW_CLASS = 'flex-row gap-3 py-3 pl-4 pr-3';
 const TIME_COLUMN_WIDTH = 68;
@@ -40,6 +46,7 @@ export function SessionRow({
   const badges = [
     getTypeBadge(session),
     getPaymentBadge(session, formatAmount),
+    ...(session.status === 'completed' ? [COMPLETED_BADGE] : []),
     ...(session.hasConflict ? [CONFLICT_BADGE] : []),
   ];
 

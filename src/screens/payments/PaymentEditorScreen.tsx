@@ -7,6 +7,7 @@ import { RowGroup } from '../../components/common/Card';
 import { Chip, ChipScroller } from '../../components/common/Chip';
 import { DateTimeField } from '../../components/common/DateTimeField';
 import { IconCircle } from '../../components/common/IconCircle';
+import { Notice } from '../../components/common/Notice';
 import { PickerRow } from '../../components/common/PickerRow';
 import { Row } from '../../components/common/Row';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
@@ -28,7 +29,7 @@ import { useRunAction } from '../../hooks/useRunAction';
 import { useSubmission } from '../../hooks/useSubmission';
 import type { RootScreenProps } from '../../navigation/routes';
 import { recordPayment, setPaymentDeleted } from '../../services/paymentService';
-import { useLocale } from '../../store/environmentStore';
+import { useLocale, useToday } from '../../store/environmentStore';
 import { useShowToast } from '../../store/toastStore';
 
 const KIND_OPTIONS = PAYMENT_KINDS.map((value) => ({ value, label: PAYMENT_KIND_LABELS[value] }));
@@ -43,6 +44,7 @@ function PaymentEditorForm({
   const { session, original } = snapshot;
   const navigation = useRootNavigation();
   const locale = useLocale();
+  const today = useToday();
   const submission = useSubmission();
   const runAction = useRunAction();
   const showToast = useShowToast();
@@ -108,6 +110,12 @@ function PaymentEditorForm({
           />
         </PickerRow>
       </RowGroup>
+      {paidOn > today && (
+        <Notice
+          icon="time-outline"
+          title="This date is in the future. The payment still counts as received."
+        />
+      )}
       <TextField
         form={form}
         name="method"

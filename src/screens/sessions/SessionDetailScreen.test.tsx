@@ -5,6 +5,7 @@ import {
   updateRecord,
 } from '../../../dev/testing/recordHelpers';
 import {
+  expectNoText,
   expectText,
   fillFields,
   getControl,
@@ -80,6 +81,21 @@ describe('deleting', () => {
     expect(getControl(/^Maya & Daniel.*Deposit paid/)).toBeOnTheScreen();
   });
 
+  test('each of two deletions has its own Undo', async () => {
+    await openWedding({ sessions: [WEDDING, { title: 'Headshots', start: '2027-06-12T09:00' }] });
+    await tap('More actions', 'Delete', 'Delete session');
+    await tap(/^Headshots/, 'More actions', 'Delete', 'Delete session');
+    ['Deleted Maya & Daniel', 'Deleted Headshots'].forEach(expectText);
+  });
+
+  test('Undo waits while an editor is open', async () => {
+    await openWedding();
+    await tap('More actions', 'Delete', 'Delete session', 'Add session');
+    expectNoText('Undo');
+    await tap('Cancel');
+    expectText('Undo');
+  });
+
   test('Undo warns when the time has been taken', async () => {
     const { context } = await openWedding();
     await tap('More actions', 'Delete', 'Delete session');
@@ -116,6 +132,14 @@ describe('payments', () => {
     expectText('Unpaid');
     await tap('Undo');
     expectText('Deposit paid');
+  });
+
+  test('a payment for a session that was deleted meanwhile is kept', async () => {
+    const { context } = await openWedding();
+    await tap('Record payment');
+    await runAndSettle(() => updateRecord(context, 'session', 'session-1', { deleted: true }));
+    await tap('Save');
+    expectText('Cancelled · $1,000.00 kept');
   });
 
   test('refuses a payment of zero', async () => {

@@ -17,7 +17,7 @@ const INITIAL_BACKOFF_MS = 5000;
 const MAX_BACKOFF_MS = 300_000;
 
 /** Decides when sync cycles run, runs one at a time, and publishes their progress. */
-export class SyncScheduler {
+class SyncScheduler {
   readonly progressStore: StoreApi<SyncProgress>;
   private readonly taskQueue = createTaskQueue();
   private queuedCycle: Promise<void> | null = null;
