@@ -34,6 +34,7 @@ function DurationPicker({ durationMin, onChange }: DurationProps): ReactElement 
         {DURATION_PRESETS.map((preset) => (
           <Chip
             key={preset}
+            isNarrow
             label={formatDuration(preset)}
             isChecked={preset === durationMin}
             onPress={() => onChange(preset)}

@@ -32,10 +32,8 @@ export function SyncStatusCard(): ReactElement {
   const status = useSyncProgress('status');
   const isSyncing = useSyncProgress('isSyncing');
   const pendingCount = useSyncProgress('pendingCount');
-  const { title, message, icon, tone } = getSyncStatusContent(
-    status,
-    useSyncProgress('isRestoring'),
-  );
+  const isRestoring = useSyncProgress('isRestoring') && status === 'ready';
+  const { title, message, icon, tone } = getSyncStatusContent(status, isRestoring);
   const lastSyncText = useLastSyncText();
   const confirmation = useSheet();
   const isSupported = status !== 'unsupported';
@@ -58,7 +56,7 @@ export function SyncStatusCard(): ReactElement {
           )}
         </View>
         {isPaused && <TextButton label="Review" onPress={confirmation.open} />}
-        {isSupported && !isPaused && (
+        {isSupported && !isPaused && !isRestoring && (
           <TextButton label="Sync now" onPress={() => void scheduler.syncNow()} />
         )}
       </View>
