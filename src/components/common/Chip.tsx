@@ -40,7 +40,7 @@ export function Chip({
       role={role}
       label={joinTexts([label, count?.toString()], ', ')}
       aria-checked={isChecked}
-      className="max-w-full grow justify-center"
+      className="max-w-full grow justify-center py-0.5"
       onPress={() => {
         haptics.playFeedback('selection');
         onPress();

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { joinTexts } from '../../domain/textFormat';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 import { Text } from './Text';
+
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 export interface MenuRowProps extends Omit<RowProps, 'trailing' | 'label'> {
   value?: string;
@@ -14,13 +17,15 @@ export interface MenuRowProps extends Omit<RowProps, 'trailing' | 'label'> {
 
 /** A row that opens another screen or a sheet. */
 export function MenuRow({ value, accessory, ...props }: MenuRowProps): ReactElement {
+  const isValueBelow = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   return (
     <Row
       {...props}
+      subtitle={joinTexts([props.subtitle, isValueBelow && value])}
       label={joinTexts([props.overline, props.title, props.subtitle, value], ', ')}
       trailing={
         <>
-          {value ? (
+          {value && !isValueBelow ? (
             <Text tone="textSecondary" className="max-w-[45%] text-right">
               {value}
             </Text>

@@ -42,6 +42,7 @@ export function SegmentedControl<Value extends string>({
                 tone={isSelected ? 'onAccent' : 'textSecondary'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.4}
               >
                 {label}
               </Text>

@@ -32,12 +32,12 @@ export function SessionTypesScreen(): ReactElement {
           <RowGroup>
             {types.map(({ id, name, colorHex, defaultDurationMin }, index) => (
               <View key={id} className="flex-row items-center pr-1">
-                <View className="flex-1">
+                <View className="-mr-3 flex-1">
                   <Row
                     isEmphasized
                     title={name}
                     subtitle={formatDuration(defaultDurationMin)}
-                    leading={<ColorDot color={colorHex} size={20} />}
+                    leading={<ColorDot color={colorHex} size={16} />}
                     onPress={() => navigation.navigate('SessionTypeEditor', { typeId: id })}
                   />
                 </View>
