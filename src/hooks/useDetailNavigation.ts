@@ -29,7 +29,9 @@ export function useDetailNavigation(): DetailNavigation {
     return {
       openDetail: (route) => navigation.navigate('Detail', route),
       pushDetail: (route) => navigation.push('Detail', route),
-      closeDetail: () => navigation.goBack(),
+      closeDetail() {
+        if (navigation.isFocused()) navigation.goBack();
+      },
     };
   }
   return {

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 export interface SheetController {
@@ -19,6 +19,9 @@ export function useSheet(isInitiallyOpen = false): SheetController {
     pendingCallback.current = undefined;
     afterClose?.();
   }, []);
+
+  // A choice still takes effect when the screen closes before the sheet has finished closing.
+  useEffect(() => handleDismissed, [handleDismissed]);
 
   return {
     isOpen,
