@@ -154,6 +154,8 @@ function describeRecords(recordType, records) {
 test(
   'three devices converge on the latest write of every record',
   async () => {
+    // A request abandoned by a restart would otherwise keep the process alive until its timeout.
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     const property = fc.asyncProperty(operations, async (steps) => {
       const simulation = new Simulation();
       await simulation.addDevices();
